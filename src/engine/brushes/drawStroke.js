@@ -1,0 +1,82 @@
+import { BlendMode, BlurStyle, PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
+
+import { PAPER_COLOR } from '../constants';
+import { createPaint, withDisposables } from '../skiaObjects';
+import { getGrainShader } from './grain';
+import { buildCenterPath, buildPressureOutlinePath } from './strokePaths';
+
+const MARKER_ALPHA = 0.7;
+const AIRBRUSH = { widthRatio: 0.7, alpha: 0.6, sigmaRatio: 0.25 };
+/** Wax covers the grain above `threshold`, so the narrower passes are denser. */
+const CRAYON_PASSES = [
+  { widthRatio: 1.08, threshold: 0.6 },
+  { widthRatio: 0.9, threshold: 0.44 },
+  { widthRatio: 0.68, threshold: 0.25 },
+];
+const CRAYON_CONTRAST = 6;
+const CRAYON_ALPHA = 0.8;
+
+function createStrokePaint(color, width, alpha) {
+  const paint = createPaint(color, alpha);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(width);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  return paint;
+}
+
+function createPenPaints({ color, size, opacity }) {
+  return [createStrokePaint(color, size, opacity)];
+}
+
+function createEraserPaints({ size, opacity }) {
+  return [createStrokePaint(PAPER_COLOR, size, opacity)];
+}
+
+function createMarkerPaints({ color, size, opacity }) {
+  const paint = createStrokePaint(color, size, MARKER_ALPHA * opacity);
+  // Darken converges on the ink's color, where Multiply would turn nearly black in four passes.
+  paint.setBlendMode(BlendMode.Darken);
+  return [paint];
+}
+
+function createCrayonPaints({ color, size, opacity }, track) {
+  const waxColor = Skia.Color(color);
+  waxColor[3] = CRAYON_ALPHA * opacity;
+  const tintFilter = track(Skia.ColorFilter.MakeBlend(waxColor, BlendMode.SrcIn));
+  return CRAYON_PASSES.map(({ widthRatio, threshold }) => {
+    const thresholdMatrix = [...new Array(18).fill(0), CRAYON_CONTRAST, -CRAYON_CONTRAST * threshold];
+    const thresholdFilter = track(Skia.ColorFilter.MakeMatrix(thresholdMatrix));
+    const paint = createStrokePaint(color, size * widthRatio, 1);
+    paint.setShader(getGrainShader());
+    paint.setColorFilter(track(Skia.ColorFilter.MakeCompose(tintFilter, thresholdFilter)));
+    return paint;
+  });
+}
+
+function createAirbrushPaints({ color, size, opacity }, track) {
+  const paint = createStrokePaint(color, size * AIRBRUSH.widthRatio, AIRBRUSH.alpha * opacity);
+  paint.setMaskFilter(track(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, size * AIRBRUSH.sigmaRatio, true)));
+  return [paint];
+}
+
+const PAINT_FACTORIES = {
+  pen: createPenPaints,
+  marker: createMarkerPaints,
+  crayon: createCrayonPaints,
+  airbrush: createAirbrushPaints,
+};
+
+/** Paints a `brush` or `erase` operation, without its region clip. */
+export function drawStroke(canvas, operation) {
+  withDisposables((track) => {
+    if (operation.pressures?.length > 1) {
+      const paint = track(createPaint(operation.color, operation.opacity));
+      canvas.drawPath(track(buildPressureOutlinePath(operation)), paint);
+      return;
+    }
+    const createPaints = operation.type === 'erase' ? createEraserPaints : PAINT_FACTORIES[operation.brushType];
+    const path = track(buildCenterPath(operation.points));
+    createPaints(operation, track).forEach((paint) => canvas.drawPath(path, track(paint)));
+  });
+}
