@@ -1,10 +1,10 @@
 """Convert a raster image to a page."""
 
-from tintling.line_art.arrays import InkMap, Mask, RgbImage
+from tintling.line_art.arrays import InkMap, LabelImage, Mask, RgbImage
 from tintling.line_art.errors import UnusablePageError
 from tintling.line_art.gaps import close_gaps
 from tintling.line_art.ink import EDGE_LEVEL, extract_ink, smooth_line_mask
-from tintling.line_art.layout import resize_image, resize_to_page
+from tintling.line_art.layout import compute_enlargement, resize_image, resize_to_page
 from tintling.line_art.outline import trace_outline
 from tintling.line_art.page import Page
 from tintling.line_art.region_paths import trace_regions
@@ -19,7 +19,8 @@ MIN_REGION_COUNT = 2
 
 def convert_line_art(image: RgbImage, color_source: RgbImage | None = None) -> Page:
     """Convert dark lines on light paper. `color_source`, the same picture in color, gives the suggested colors."""
-    return build_page(extract_ink(resize_to_page(image)), color_source, MAX_GAP_WIDTH_PX, MIN_REGION_COUNT)
+    ink = extract_ink(resize_to_page(image))
+    return build_page(ink, find_regions(ink), color_source, compute_enlargement(image))
 
 
 def convert_colored_art(image: RgbImage) -> Page:
@@ -34,17 +35,27 @@ def convert_line_mask(
     min_region_count: int = MIN_REGION_COUNT,
 ) -> Page:
     """Convert a mask in page units that is true on lines."""
-    return build_page(smooth_line_mask(line_mask), color_source, max_gap_width_px, min_region_count)
+    ink = smooth_line_mask(line_mask)
+    return build_page(ink, find_regions(ink, max_gap_width_px, min_region_count), color_source, source_pixel_size=1)
 
 
-def build_page(ink: InkMap, color_source: RgbImage | None, max_gap_width_px: int, min_region_count: int) -> Page:
-    height, width = ink.shape
+def find_regions(
+    ink: InkMap, max_gap_width_px: int = MAX_GAP_WIDTH_PX, min_region_count: int = MIN_REGION_COUNT
+) -> LabelImage:
+    """Label what each tap fills. Raise UnusablePageError if the result is not a coloring page."""
     line_mask = ink > EDGE_LEVEL
     check_ink_coverage(line_mask)
     region_labels = flood_fill_regions(close_gaps(line_mask, max_gap_width_px))
     check_region_count(region_labels, min_region_count)
-    if color_source is not None:
-        color_source = resize_image(color_source, width, height)
+    return region_labels
+
+
+def build_page(ink: InkMap, region_labels: LabelImage, color_source: RgbImage | None, source_pixel_size: float) -> Page:
+    height, width = ink.shape
+    page_colors = None if color_source is None else resize_image(color_source, width, height)
     return Page(
-        width=width, height=height, outline_path=trace_outline(ink), regions=trace_regions(region_labels, color_source)
+        width=width,
+        height=height,
+        outline_path=trace_outline(ink, source_pixel_size),
+        regions=trace_regions(region_labels, ink, page_colors),
     )

@@ -40,3 +40,8 @@ def pad_to_size(image: RgbImage, width: int, height: int) -> RgbImage:
         image, fitted_width, fitted_height
     )
     return padded_image
+
+
+def compute_enlargement(image: RgbImage) -> float:
+    """Return the factor by which `resize_to_page` enlarges `image`, or 1 if it does not."""
+    return max(1.0, PAGE_SHORT_EDGE_PX / int(min(image.shape[:2])))

@@ -1,15 +1,80 @@
-"""Trace ink as a vector outline."""
+"""Trace ink as smooth curves with sharp corners."""
 
-import cv2
+from itertools import pairwise
+
 import numpy as np
+from scipy.interpolate import splev, splprep
 
-from tintling.line_art.arrays import InkMap
-from tintling.line_art.path_data import format_polygon
+from tintling.line_art.arrays import Floats, InkMap, Points
+from tintling.line_art.contours import (
+    find_contours,
+    find_corners,
+    measure_arc_lengths,
+    measure_turns,
+    resample_contour,
+    sharpen_corners,
+    shift_points,
+)
+from tintling.line_art.ink import EDGE_LEVEL
+from tintling.line_art.path_data import format_curves
+
+SPLINE_DEGREE = 3
+MIN_TOLERANCE_PX = 0.12
+MAX_TOLERANCE_PX = 0.3
+TOLERANCE_PER_NOISE = 2.0
+NOISE_POINT_COUNT = 3
+# The fit bounds the mean error of a whole edge. Extra weight keeps that error out of tight bends and corners.
+BEND_POINT_COUNT = 5
+BEND_WEIGHT_PER_RAD = 2.0
+CORNER_WEIGHT = 10.0
+MIN_PARAMETER_STEP = 0.01
 
 
-def trace_outline(ink: InkMap) -> str:
-    """Return the edge of `ink` as SVG path data."""
-    mask = cv2.resize(ink, None, fx=3, fy=3) > 0.42
-    contours, _ = cv2.findContours(mask.view(np.uint8), cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
-    polygons = [(cv2.approxPolyDP(contour, 1.2, True)[:, 0] + 0.5) / 3 @ [1, 1j] for contour in contours]
-    return "".join(format_polygon(polygon) for polygon in polygons if len(polygon) > 2)
+def trace_outline(ink: InkMap, source_pixel_size: float) -> str:
+    """Return the edge of `ink` as SVG path data. `source_pixel_size` is the factor by which it was enlarged."""
+    contours = [resample_contour(contour, source_pixel_size) for contour in find_contours(ink, EDGE_LEVEL)]
+    noise_px = measure_edge_noise(np.concatenate(contours))
+    tolerance_px = min(max(TOLERANCE_PER_NOISE * noise_px, MIN_TOLERANCE_PX), MAX_TOLERANCE_PX * source_pixel_size)
+    return "".join(format_curves(fit_contour(points, tolerance_px)) for points in contours)
+
+
+def measure_edge_noise(points: Points) -> float:
+    """Return how far the median point lies from the cubic through four neighbors: pixel steps, JPEG artifacts."""
+    near_sum = shift_points(points, -NOISE_POINT_COUNT) + shift_points(points, NOISE_POINT_COUNT)
+    far_sum = shift_points(points, -2 * NOISE_POINT_COUNT) + shift_points(points, 2 * NOISE_POINT_COUNT)
+    return float(np.median(np.abs(points - (4 * near_sum - far_sum) / 6)))
+
+
+def fit_contour(points: Points, tolerance_px: float) -> Points:
+    """Return a closed chain of cubic Bezier curves, four control points a row: one spline from corner to corner."""
+    corners = find_corners(points)
+    weights = 1 + BEND_WEIGHT_PER_RAD * np.abs(measure_turns(points, BEND_POINT_COUNT))
+    if len(corners) == 0:
+        return fit_spline(np.append(points, points[0]), np.append(weights, weights[0]), tolerance_px, is_closed=True)
+    weights[corners] = CORNER_WEIGHT
+    points, weights = np.tile(sharpen_corners(points, corners), 2), np.tile(weights, 2)
+    edges = (slice(start, end + 1) for start, end in pairwise([*corners, corners[0] + len(points) // 2]))
+    return np.concatenate([fit_spline(points[edge], weights[edge], tolerance_px, is_closed=False) for edge in edges])
+
+
+def fit_spline(points: Points, weights: Floats, tolerance_px: float, is_closed: bool) -> Points:
+    parameters = measure_arc_lengths(points) + MIN_PARAMETER_STEP * np.arange(len(points))
+    # With full_output, a fit that misses the exact residual `s` is returned without a warning.
+    (spline, _), *_ = splprep(
+        [points.real, points.imag],
+        w=weights,
+        u=parameters,
+        k=SPLINE_DEGREE,
+        s=len(points) * tolerance_px**2,
+        per=is_closed,
+        full_output=True,
+    )
+    knots = spline[0][SPLINE_DEGREE:-SPLINE_DEGREE]
+    x, y = splev(knots, spline)
+    slope_x, slope_y = splev(knots, spline, der=1)
+    anchors, tangents = x + 1j * y, slope_x + 1j * slope_y
+    if not is_closed:
+        anchors[[0, -1]] = points[[0, -1]]
+    handle_lengths = np.diff(knots) / SPLINE_DEGREE
+    starts, ends = anchors[:-1], anchors[1:]
+    return np.array([starts, starts + tangents[:-1] * handle_lengths, ends - tangents[1:] * handle_lengths, ends]).T

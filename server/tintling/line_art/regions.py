@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from tintling.line_art.arrays import LabelImage, Mask
+from tintling.line_art.arrays import FloatImage, LabelImage, Mask
 
 MIN_REGION_AREA_PX = 24
 
@@ -17,11 +17,12 @@ def flood_fill_regions(boundary_mask: Mask) -> LabelImage:
     return new_labels.take(np.asarray(labels, np.int32))
 
 
-def expand_regions(region_labels: LabelImage) -> LabelImage:
-    """Give every pixel with label 0 to the nearest region, so that regions meet under the outline."""
+def expand_regions(region_labels: LabelImage) -> tuple[LabelImage, FloatImage]:
+    """Give every pixel with label 0 to the nearest region. Return the new labels and the distance to that region."""
     is_unlabeled = region_labels == 0
-    _, nearest_pixel_numbers = cv2.distanceTransformWithLabels(
+    distances, nearest_pixel_numbers = cv2.distanceTransformWithLabels(
         is_unlabeled.view(np.uint8), cv2.DIST_L2, cv2.DIST_MASK_5, labelType=cv2.DIST_LABEL_PIXEL
     )
     # OpenCV numbers the labeled pixels from 1 in row order.
-    return region_labels[~is_unlabeled].take(np.asarray(nearest_pixel_numbers, np.int32) - 1)
+    labels = region_labels[~is_unlabeled].take(np.asarray(nearest_pixel_numbers, np.int32) - 1)
+    return labels, np.asarray(distances, np.float32)
