@@ -1,0 +1,34 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { useAccountSync } from './hooks/useAccountSync';
+import { usePendingPhoto } from './hooks/usePendingPhoto';
+import { useServices } from './hooks/useServices';
+import { useSubscriptionRefresh } from './hooks/useSubscriptionRefresh';
+import { recoverArtworks } from './store/artworkThunks';
+import { discardExpiredGenerations } from './store/generationThunks';
+
+/** Runs the work that belongs to no screen. Renders nothing. */
+export function BackgroundTasks() {
+  const dispatch = useDispatch();
+  const { network } = useServices();
+
+  useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    dispatch(recoverArtworks());
+    dispatch(discardExpiredGenerations());
+  }, [dispatch]);
+
+  useSubscriptionRefresh();
+  useAccountSync();
+  usePendingPhoto();
+  return null;
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { theme } from '../constants/theme';
+
+const FOOTER_PADDING = 12;
+
+/** The background of a screen, inset from the status bar and the sides. Tabs and screens with a list use it directly. */
+export function ScreenFrame({ children, style }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }, style]}>{children}</View>
+  );
+}
+
+/** A bar of buttons that stays above the home indicator and the keyboard. */
+export function ScreenFooter({ children, onLayout }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }} style={styles.footer}>
+      <View onLayout={onLayout} style={[styles.column, styles.buttons, { paddingBottom: bottom + FOOTER_PADDING }]}>
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+/** A stack screen: a `header`, scrolling content of limited width, and a `footer`. `background` is drawn behind all. */
+export function Screen({ header, footer, background, contentStyle, children }) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <ScreenFrame>
+      {background}
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + theme.gutter}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View style={[styles.column, styles.content, !footer && { marginBottom: bottom }, contentStyle]}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</ScreenFooter>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: theme.colors.background },
+  column: { width: '100%', maxWidth: theme.maxContentWidth, alignSelf: 'center', paddingHorizontal: theme.gutter },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingTop: 8, paddingBottom: 16, gap: 16 },
+  footer: { backgroundColor: theme.colors.background },
+  buttons: { paddingTop: 8, gap: 8 },
+});

@@ -1,0 +1,6 @@
+import { createContext, use } from 'react';
+
+export const ServicesContext = createContext(null);
+
+/** Returns the services that the entry point passed to `App`. */
+export const useServices = () => use(ServicesContext);

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { PressableScale } from '../../../components/PressableScale';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useDialog } from '../../../hooks/useDialog';
+import { useGenerationNavigation } from '../useGenerationNavigation';
+import { useVariants } from '../useVariants';
+import { GenerationError } from './GenerationError';
+import { GenerationHeading } from './GenerationHeading';
+import { ReportChip } from './ReportChip';
+import { VariantDialog } from './VariantDialog';
+import { VariantGrid } from './VariantGrid';
+
+const ASPECT_RATIOS = { portrait: Math.SQRT1_2, landscape: Math.SQRT2 };
+
+function getSaveAction(destination) {
+  if (destination?.storyId) return { labelKey: 'variants.addToStory', icon: 'book' };
+  if (destination?.characterId) return { labelKey: 'variants.useForCharacter', icon: 'happy' };
+  return { labelKey: 'variants.startColoring', icon: 'color-palette' };
+}
+
+/** The variants of a finished generation, with what the user can do with them. */
+export function VariantPicker({ generation }) {
+  const { t } = useTranslation('generation');
+  const navigation = useNavigation();
+  const openDialog = useDialog();
+  const { canEditRequest, editRequest, closeGeneration, openResult } = useGenerationNavigation(generation);
+  const state = useVariants(generation, openResult);
+  const { variants, selectedIndex, selectedVariant, setSelectedIndex, isSaving } = state;
+  const { request, title } = generation;
+  const aspectRatio = ASPECT_RATIOS[request.pageLayout] ?? 1;
+  const saveAction = getSaveAction(generation.destination);
+
+  if (state.errorCode) {
+    return <GenerationError generation={generation} errorCode={state.errorCode} onRetry={state.reloadVariants} />;
+  }
+
+  async function inspectVariant(initialIndex) {
+    setSelectedIndex((await openDialog(VariantDialog, { variants, initialIndex, aspectRatio })) ?? selectedIndex);
+  }
+
+  const printVariant = () => navigation.navigate('Export', { variant: { title, pagePath: selectedVariant.pagePath } });
+
+  const headerActions = (
+    <View style={styles.actions}>
+      {canEditRequest && <Chip label={t('actions.editIdea')} icon="pencil" onPress={editRequest} />}
+      <IconButton
+        icon="print-outline"
+        label={t('variants.print')}
+        isDisabled={!selectedVariant}
+        onPress={printVariant}
+      />
+    </View>
+  );
+  const footer = (
+    <>
+      <View style={[styles.actions, styles.footerActions]}>
+        {variants.length > 1 && (
+          <Chip
+            label={t('variants.keepAll', { context: String(variants.length) })}
+            icon="albums-outline"
+            isDisabled={isSaving || !variants.every(Boolean)}
+            onPress={state.saveAllVariants}
+          />
+        )}
+        <ReportChip requestId={request.id} />
+      </View>
+      <Button
+        label={t(saveAction.labelKey)}
+        icon={saveAction.icon}
+        isBusy={isSaving}
+        isDisabled={!selectedVariant}
+        onPress={state.saveSelectedVariant}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader isModal onBack={closeGeneration} accessory={headerActions} />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <GenerationHeading title={t('variants.title')} prompt={request.prompt} />
+      <VariantGrid
+        variants={variants}
+        aspectRatio={aspectRatio}
+        columnCount={2}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+        onInspect={inspectVariant}
+      />
+      <PressableScale
+        label={t('variants.lookCloser')}
+        hitSlop={13}
+        isDisabled={!selectedVariant}
+        onPress={() => inspectVariant(selectedIndex)}
+      >
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('variants.hint')}
+        </AppText>
+      </PressableScale>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, justifyContent: 'center', gap: 20 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  footerActions: { flexWrap: 'wrap', justifyContent: 'center', paddingBottom: 4 },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { updatePromptDraft } from '../../store/promptDraftSlice';
+
+const CREATION_ROUTE_NAMES = [
+  'Generation',
+  'Prompt',
+  'Doodle',
+  'PhotoSource',
+  'PhotoCrop',
+  'PhotoOptions',
+  'CharacterBuilder',
+  'Scene',
+];
+
+function getResultRoute(destination, artworkId) {
+  if (destination?.storyId) return { name: 'StoryEditor', params: { storyId: destination.storyId } };
+  if (destination?.characterId) return { name: 'Character', params: { characterId: destination.characterId } };
+  return { name: 'Studio', params: { artworkId } };
+}
+
+/** Returns the ways out of the Generation screen. */
+export function useGenerationNavigation({ request, destination }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isCreationRoute = (route) => CREATION_ROUTE_NAMES.includes(route.name);
+  // False when the generation was picked up from Home or the Library.
+  const hasFormBelow = navigation
+    .getState()
+    .routes.some((route) => isCreationRoute(route) && route.name !== 'Generation');
+
+  /** Removes the creation screens from the stack, so Back from `nextRoute` returns to where the user began. */
+  function leaveCreation(nextRoute) {
+    const routes = navigation.getState().routes.filter((route) => !isCreationRoute(route));
+    if (nextRoute && nextRoute.name !== routes.at(-1).name) routes.push(nextRoute);
+    navigation.reset({ index: routes.length - 1, routes });
+  }
+
+  function editRequest() {
+    if (hasFormBelow || request.kind !== 'text') {
+      navigation.goBack();
+      return;
+    }
+    const { prompt, style, pageLayout, isColored } = request;
+    dispatch(updatePromptDraft({ prompt, style, pageLayout, isColored }));
+    navigation.replace('Prompt');
+  }
+
+  return {
+    canEditRequest: hasFormBelow || request.kind === 'text',
+    editRequest,
+    closeGeneration: () => leaveCreation(),
+    openResult: (artworkId) => leaveCreation(getResultRoute(destination, artworkId)),
+    openTemplates: () => navigation.popTo('Tabs', { screen: 'Templates' }),
+  };
+}

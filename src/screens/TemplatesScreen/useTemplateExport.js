@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_BOOK_PAGE_COUNT } from '../../constants/limits';
+import { useProGate } from '../../hooks/useProGate';
+import { useToast } from '../../hooks/useToast';
+
+/** Prints one template, or several as a book. `selectedIds` is in the order chosen, and null outside selection mode. */
+export function useTemplateExport() {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation();
+  const requirePro = useProGate();
+  const showToast = useToast();
+  const [selectedIds, setSelectedIds] = useState(null);
+
+  const checkAccess = async (template) => !template.isPro || requirePro('template');
+
+  async function toggleTemplate(template) {
+    if (selectedIds.includes(template.id)) {
+      setSelectedIds(selectedIds.filter((id) => id !== template.id));
+    } else if (selectedIds.length === MAX_BOOK_PAGE_COUNT) {
+      showToast(t('bookIsFull', { maxPageCount: MAX_BOOK_PAGE_COUNT }), { isError: true });
+    } else if (await checkAccess(template)) {
+      setSelectedIds([...selectedIds, template.id]);
+    }
+  }
+
+  async function printTemplate(template) {
+    if (await checkAccess(template)) navigation.navigate('Export', { templateIds: [template.id] });
+  }
+
+  return {
+    selectedIds,
+    toggleTemplate,
+    printTemplate,
+    toggleSelectionMode: () => setSelectedIds(selectedIds ? null : []),
+    exportSelection: () => navigation.navigate('Export', { templateIds: selectedIds }),
+  };
+}
