@@ -4,10 +4,15 @@ import { OUTLINE_COLOR, PAPER_COLOR } from './constants';
 import { getOutlinePath, getPageBounds } from './page';
 import { createPaint, withDisposables } from './skiaObjects';
 
-/** Draws all of `image` into `bounds` with bilinear filtering. */
-export function drawImageInBounds(canvas, image, bounds, mipmapMode = MipmapMode.None) {
+/** Draws all of `image` into `bounds` with, by default, bilinear filtering. */
+export function drawImageInBounds(
+  canvas,
+  image,
+  bounds,
+  { filterMode = FilterMode.Linear, mipmapMode = MipmapMode.None } = {},
+) {
   const source = Skia.XYWHRect(0, 0, image.width(), image.height());
-  canvas.drawImageRectOptions(image, source, Skia.XYWHRect(...bounds), FilterMode.Linear, mipmapMode, null);
+  canvas.drawImageRectOptions(image, source, Skia.XYWHRect(...bounds), filterMode, mipmapMode, null);
 }
 
 /** Draws `colorLayer`, an SkImage, over the page, or white paper when it is null. Coordinates are page units. */

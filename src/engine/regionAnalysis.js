@@ -1,8 +1,8 @@
-import { Skia } from '@shopify/react-native-skia';
+import { FilterMode, Skia } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
-import { drawColorLayer } from './drawArtwork';
-import { getOutlinePath, getRasterSize, getRegionPath } from './page';
+import { drawImageInBounds } from './drawArtwork';
+import { getOutlinePath, getPageBounds, getRasterSize, getRegionPath } from './page';
 import { readPicturePixels, runPictureTask, scaleToPage } from './rasterization';
 import { createPaint, withDisposables } from './skiaObjects';
 
@@ -91,7 +91,7 @@ export async function findUncoloredRegions(rasterizer, page, colorLayer) {
   if (!colorLayer) return [...page.regions.keys()];
   return runAnalysis(rasterizer, page, listUncoloredRegions, [
     (canvas) => drawRegionLabels(canvas, page, { excludesOutline: true }),
-    (canvas) => drawColorLayer(canvas, page, colorLayer),
+    (canvas) => drawImageInBounds(canvas, colorLayer, getPageBounds(page), { filterMode: FilterMode.Nearest }),
   ]);
 }
 

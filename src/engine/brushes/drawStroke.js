@@ -13,7 +13,6 @@ const CRAYON_PASSES = [
   { widthRatio: 0.9, threshold: 0.44 },
   { widthRatio: 0.68, threshold: 0.25 },
 ];
-const CRAYON_CONTRAST = 6;
 const CRAYON_ALPHA = 0.8;
 
 function createStrokePaint(color, width, alpha) {
@@ -40,16 +39,10 @@ function createMarkerPaints({ color, size, opacity }) {
   return [paint];
 }
 
-function createCrayonPaints({ color, size, opacity }, track) {
-  const waxColor = Skia.Color(color);
-  waxColor[3] = CRAYON_ALPHA * opacity;
-  const tintFilter = track(Skia.ColorFilter.MakeBlend(waxColor, BlendMode.SrcIn));
+function createCrayonPaints({ color, size, opacity }) {
   return CRAYON_PASSES.map(({ widthRatio, threshold }) => {
-    const thresholdMatrix = [...new Array(18).fill(0), CRAYON_CONTRAST, -CRAYON_CONTRAST * threshold];
-    const thresholdFilter = track(Skia.ColorFilter.MakeMatrix(thresholdMatrix));
-    const paint = createStrokePaint(color, size * widthRatio, 1);
-    paint.setShader(getGrainShader());
-    paint.setColorFilter(track(Skia.ColorFilter.MakeCompose(tintFilter, thresholdFilter)));
+    const paint = createStrokePaint(color, size * widthRatio, CRAYON_ALPHA * opacity);
+    paint.setShader(getGrainShader(threshold));
     return paint;
   });
 }

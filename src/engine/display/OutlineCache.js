@@ -7,6 +7,7 @@ import { renderImage } from '../rasterization';
 const OVERVIEW_LONG_EDGE_PX = 1280;
 /** Bounds the memory of the viewport's image on the largest tablets to 16 MiB. */
 const MAX_PIXEL_COUNT = 2048 * 2048;
+const SAMPLING = { mipmapMode: MipmapMode.Linear };
 
 /**
  * Keeps the outline as images, because a long path is expensive on a phone's GPU: a sharp one of the viewport, and an
@@ -47,9 +48,9 @@ export class OutlineCache {
     }
     canvas.save();
     canvas.clipRect(Skia.XYWHRect(...detail.bounds), ClipOp.Difference, false);
-    drawImageInBounds(canvas, overview.image, overview.bounds, MipmapMode.Linear);
+    drawImageInBounds(canvas, overview.image, overview.bounds, SAMPLING);
     canvas.restore();
-    drawImageInBounds(canvas, detail.image, detail.bounds, MipmapMode.Linear);
+    drawImageInBounds(canvas, detail.image, detail.bounds, SAMPLING);
   }
 
   dispose() {

@@ -40,8 +40,9 @@ export class Scene {
   }
 
   setOptions(options) {
+    const previousHighlight = this.options.highlightedRegionIndexes;
     this.options = { ...DEFAULT_OPTIONS, ...options };
-    this.requestFrame();
+    if (this.options.highlightedRegionIndexes !== previousHighlight) this.requestFrame();
   }
 
   /** Prepares a sharp outline for `visibleArea`, shown at `viewScale` screen points per page unit. */

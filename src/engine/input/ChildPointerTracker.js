@@ -22,7 +22,7 @@ export class ChildPointerTracker {
   }
 
   handleDown(pointer) {
-    this.touches.set(pointer.id, { anchor: pointer, anchorTime: Date.now(), hasDrawn: false });
+    this.touches.set(pointer.id, { anchor: pointer, anchorTime: Date.now(), hasMoved: false });
   }
 
   handleMove(pointer) {
@@ -31,14 +31,14 @@ export class ChildPointerTracker {
     const slop = touch !== this.activeTouch && this.isResting(touch) ? RESTING_TOUCH_SLOP : TOUCH_SLOP;
     if (getDistance(pointer.viewPoint, touch.anchor.viewPoint) > slop) {
       if (touch !== this.activeTouch) this.activateTouch(touch);
-      Object.assign(touch, { anchor: pointer, anchorTime: Date.now() });
+      Object.assign(touch, { anchor: pointer, anchorTime: Date.now(), hasMoved: true });
     }
     if (touch === this.activeTouch) this.listener.moveGesture(pointer, true);
   }
 
   handleUp({ id }) {
     const touch = this.touches.get(id);
-    if (touch && !touch.hasDrawn && !this.isResting(touch)) this.activateTouch(touch);
+    if (touch && !touch.hasMoved && !this.isResting(touch)) this.activateTouch(touch);
     if (this.removeTouch(id)) this.listener.finishGesture();
   }
 
@@ -60,7 +60,6 @@ export class ChildPointerTracker {
       if (Date.now() - this.activeTouch.anchorTime < IDLE_TIMEOUT_MS) return;
       this.listener.finishGesture();
     }
-    touch.hasDrawn = true;
     this.activeTouch = touch;
     this.listener.startGesture(touch.anchor);
   }

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useEditor } from '../../components/DrawingCanvas';
+import { theme } from '../../constants/theme';
+import { getArtworkDirectory } from '../../engine/storage/artworkFiles';
+import { selectArtwork } from '../../store/artworksSlice';
+import { StudioError, StudioLoading } from './components/StudioPlaceholders';
+import { Workspace } from './components/Workspace';
+
+function ArtworkLoader({ artwork }) {
+  const { t } = useTranslation('studio');
+  const { editor, error, rebuildProgress, retryOpening } = useEditor(getArtworkDirectory(artwork.id));
+
+  if (error) {
+    const action = { label: t('common:retry'), onPress: retryOpening };
+    return <StudioError title={t('errors.openTitle')} message={t('errors.openMessage')} action={action} />;
+  }
+  return (
+    <View style={styles.backdrop}>
+      {editor ? (
+        <Workspace editor={editor} artwork={artwork} />
+      ) : (
+        <StudioLoading artwork={artwork} rebuildProgress={rebuildProgress} />
+      )}
+    </View>
+  );
+}
+
+/** Colors the artwork `route.params.artworkId`. */
+export function StudioScreen({ route, navigation }) {
+  const { t } = useTranslation('studio');
+  const artwork = useSelector((state) => selectArtwork(state, route.params.artworkId));
+
+  if (!artwork) {
+    const action = { label: t('errors.goBack'), onPress: navigation.goBack };
+    return <StudioError title={t('errors.missingTitle')} message={t('errors.missingMessage')} action={action} />;
+  }
+  return <ArtworkLoader key={artwork.id} artwork={artwork} />;
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: theme.colors.studioBackdrop },
+});
