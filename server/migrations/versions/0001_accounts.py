@@ -48,7 +48,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("revision", sa.String, nullable=False),
         sa.Column("sequence", sa.BigInteger, nullable=False),
-        sa.Column("content", sa.Text),
+        sa.Column("is_deleted", sa.Boolean, nullable=False),
+        sa.Column("content", sa.Text, nullable=False),
         sa.Column("byte_count", sa.Integer, nullable=False),
     )
     op.create_index("ix_synced_records_changes", "synced_records", ["user_id", "kind", "sequence"])

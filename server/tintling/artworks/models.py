@@ -24,7 +24,7 @@ class SyncedLibrary(SQLModel, table=True):
 
 
 class SyncedRecord(SQLModel, table=True):
-    """The latest revision of a record, or its tombstone when `content` is None."""
+    """The latest revision of a record, or its tombstone, which has no content."""
 
     __tablename__ = "synced_records"
     __table_args__ = (Index("ix_synced_records_changes", "user_id", "kind", "sequence"),)
@@ -33,7 +33,8 @@ class SyncedRecord(SQLModel, table=True):
     kind: RecordKind = Field(primary_key=True, sa_type=String)
     id: UUID = Field(primary_key=True)
     revision: str
-    sequence: int = Field(sa_type=BigInteger)
+    sequence: int = Field(default=0, sa_type=BigInteger)
+    is_deleted: bool = False
     # JSON text, which PostgreSQL compresses and stores out of line. No query looks inside it.
-    content: str | None = Field(sa_type=Text)
-    byte_count: int
+    content: str = Field(default="", sa_type=Text)
+    byte_count: int = 0
