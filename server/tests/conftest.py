@@ -4,11 +4,12 @@ from uuid import UUID, uuid4
 import httpx
 import psycopg
 import pytest
-from dev.log_mailer import LogMailer
 from sqlmodel import SQLModel
 
 from dev.databases import create_temporary_database
 from dev.fake_receipt_verifier import FakeReceipt, FakeReceiptVerifier
+from dev.log_mailer import LogMailer
+from tests.auth.helpers import sign_in
 from tintling.app import create_app
 from tintling.config import Settings
 
@@ -34,6 +35,11 @@ class ApiClient(httpx.AsyncClient):
         )
         response = await self.post("/billing/verify", json={"receipt": receipt.model_dump_json(by_alias=True)})
         return response.raise_for_status().json()
+
+
+def pytest_xdist_auto_num_workers(config):
+    """Run named paths in this process, and the whole suite on all cores."""
+    return 0 if config.option.file_or_dir else None
 
 
 @pytest.fixture(scope="session")
@@ -126,6 +132,14 @@ async def pro_client(create_user_client):
     pro_client = await create_user_client()
     await pro_client.purchase_pro()
     return pro_client
+
+
+@pytest.fixture
+async def account_client(create_user_client, mailer):
+    """A client that is signed in."""
+    account_client = await create_user_client()
+    await sign_in(account_client, mailer)
+    return account_client
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from tintling.admin.router import router as admin_router
@@ -16,13 +17,18 @@ from tintling.billing.verifier import ReceiptVerifier
 from tintling.body_limits import BodyLimitMiddleware
 from tintling.config import Settings
 from tintling.error_handlers import add_error_handlers
+from tintling.generations.notifications import NotificationListener
 from tintling.generations.router import router as generations_router
 from tintling.health import router as health_router
 from tintling.media.router import router as media_router
 from tintling.resources import open_resources
+from tintling.scheduler import run_background_work
 from tintling.schemas import ErrorResponse
 from tintling.speech.router import router as speech_router
 from tintling.templates.router import router as templates_router
+
+MIN_GZIP_SIZE_BYTES = 1024
+GZIP_LEVEL = 4
 
 ROUTERS = (
     health_router,
@@ -39,8 +45,10 @@ ROUTERS = (
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    async with open_resources(app.state.settings) as resources:
+    listener = NotificationListener(app.state.settings.database_url)
+    async with open_resources(app.state.settings) as resources, run_background_work(resources, listener):
         app.state.resources = resources
+        app.state.notification_listener = listener
         yield
 
 
@@ -61,6 +69,7 @@ def create_api() -> FastAPI:
         app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_GZIP_SIZE_BYTES, compresslevel=GZIP_LEVEL)
     return app
 
 

@@ -4,7 +4,7 @@ import os
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import Field, IPvAnyNetwork, SecretStr, ValidationError, field_validator
+from pydantic import Field, IPvAnyNetwork, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -12,12 +12,17 @@ MIN_SECRET_LENGTH = 32
 HttpUrlText = Annotated[str, Field(pattern=r"^https?://\S+$")]
 
 
-class StorageSettings(BaseSettings):
-    """The settings that the command-line tools need."""
+class DatabaseSettings(BaseSettings):
+    """The settings that migrating needs."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class StorageSettings(DatabaseSettings):
+    """The settings that seeding needs."""
+
     media_directory: Path
 
 
@@ -32,8 +37,6 @@ class Settings(StorageSettings):
     image_api_key: SecretStr
     image_model: str
     image_timeout_seconds: float = Field(default=180, gt=0)
-    image_square_only: bool = False
-    image_send_response_format: bool = False
     moderation_api_url: HttpUrlText | None = None
     moderation_api_key: SecretStr | None = None
     moderation_model: str = "omni-moderation-latest"
@@ -52,6 +55,13 @@ class Settings(StorageSettings):
     def split_comma_separated(cls, value: object) -> object:
         return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
 
+    @field_validator("moderation_api_key")
+    @classmethod
+    def require_key_with_url(cls, key: SecretStr | None, info: ValidationInfo) -> SecretStr | None:
+        if key is None and info.data.get("moderation_api_url"):
+            raise ValueError("required when MODERATION_API_URL is set")
+        return key
+
 
 def describe_invalid_settings(error: ValidationError) -> str:
     """Name each missing or invalid variable. Values are left out because some are secrets."""
@@ -62,7 +72,7 @@ def describe_invalid_settings(error: ValidationError) -> str:
     return f"Invalid settings: {'; '.join(problems)}."
 
 
-SettingsT = TypeVar("SettingsT", bound=StorageSettings)
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

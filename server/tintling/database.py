@@ -10,11 +10,15 @@ from alembic.config import Config
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 CONNECTION_POOL_SIZE = 10
+DELETION_BATCH_SIZE = 500
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

@@ -6,10 +6,9 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from tintling.database import DATABASE_UNAVAILABLE_ERRORS
 from tintling.errors import ApiError, ServiceUnavailableError, ValidationFailedError
 
 MAX_REPORTED_FIELD_COUNT = 5
@@ -37,11 +36,12 @@ def add_error_handlers(app: FastAPI) -> None:
         problems = [f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in details]
         return build_error_response(ValidationFailedError("; ".join(problems)))
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         logger.warning("Database unavailable: %s", error)
         return build_error_response(ServiceUnavailableError())
+
+    for error_class in DATABASE_UNAVAILABLE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Column, Enum, Index, String, text
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, SQLModel, col
 
 from tintling.generations.enums import (
     ConversionMode,
@@ -61,6 +61,9 @@ class Generation(SQLModel, table=True):
 
     report_reason: ReportReason | None = Field(default=None, sa_column=build_enum_column(ReportReason, nullable=True))
     reported_at: datetime | None = None
+
+
+IS_UNFINISHED = col(Generation.finished_at).is_(None)
 
 
 class DailyUsage(SQLModel, table=True):

@@ -1,7 +1,10 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlmodel import Field, SQLModel
+
+UPLOAD_BUCKET = "uploads"
+UPLOAD_RETENTION = timedelta(hours=24)
 
 
 class Upload(SQLModel, table=True):

@@ -12,6 +12,7 @@ import aiofiles.os
 
 # A file is written before its row is committed, so a young file without a row is not an orphan yet.
 MIN_ORPHAN_AGE = timedelta(hours=1)
+ORPHAN_BATCH_SIZE = 1000
 SHARD_NAME_LENGTH = 2
 
 
@@ -61,5 +62,6 @@ class MediaStorage:
         cutoff = datetime.now(UTC) - MIN_ORPHAN_AGE
         for shard_name in await aiofiles.os.listdir(bucket_directory):
             keys = await asyncio.to_thread(list_files_modified_before, bucket_directory / shard_name, cutoff)
-            if keys:
-                await self.delete_files(bucket, set(keys).difference(await find_referenced_keys(keys)))
+            for start in range(0, len(keys), ORPHAN_BATCH_SIZE):
+                batch = keys[start : start + ORPHAN_BATCH_SIZE]
+                await self.delete_files(bucket, set(batch).difference(await find_referenced_keys(batch)))

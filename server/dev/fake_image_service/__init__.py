@@ -1,0 +1,1 @@
+"""A stand-in for the image and moderation service that speaks the real protocol over HTTP."""
