@@ -59,6 +59,7 @@ async function renderBrandImage(name, { isOpaque }) {
 
 await renderDirectory('spots');
 await renderDirectory('examples');
+await renderDirectory('avatars');
 await renderSamples();
 // The App Store rejects an icon that has an alpha channel.
 await renderBrandImage('icon', { isOpaque: true });

@@ -1,2 +1,63 @@
-// PLACEHOLDER: the owner replaces this file
-export const PhotoOptionsScreen = () => null;
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ColoredSwitch } from '../../components/ColoredSwitch';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { PhotoCard } from '../../components/PhotoCard';
+import { Screen, ScreenFrame } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StylePicker } from '../../components/StylePicker';
+import { UsageLabel } from '../../components/UsageLabel';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { ModePicker } from './components/ModePicker';
+import { usePhotoOptionsState } from './usePhotoOptionsState';
+
+const MIN_RECOMMENDED_EDGE_PX = 320;
+
+/** The last step of photo to art: the conversion mode, the style and Generate. */
+export function PhotoOptionsScreen({ navigation, route }) {
+  const { t } = useTranslation('photo');
+  const isOnline = useIsOnline();
+  const options = usePhotoOptionsState(route.params?.generation);
+  const { croppedPhoto, updateDraft } = options;
+
+  // Picking a variant ends the draft while this screen is still in the stack.
+  if (!croppedPhoto) return <ScreenFrame />;
+
+  const { path, width, height, pageLayout } = croppedPhoto;
+  const editCrop = () => navigation.popTo('PhotoCrop', route.params);
+  return (
+    <Screen
+      header={<ScreenHeader title={t('options.title')} />}
+      footer={
+        <>
+          {isOnline ? <UsageLabel /> : <Notice icon="cloud-offline-outline" message={t('options.offline')} />}
+          <Button label={t('options.generate')} icon="sparkles" onPress={options.generatePages} />
+        </>
+      }
+    >
+      <PhotoCard
+        path={path}
+        aspectRatio={width / height}
+        title={t('options.photo')}
+        accessory={<IconButton icon="crop" variant="control" label={t('options.editCrop')} onPress={editCrop} />}
+      >
+        <AppText variant="caption" color="textSecondary">
+          {t(`options.layouts.${pageLayout}`)}
+        </AppText>
+      </PhotoCard>
+      {Math.min(width, height) < MIN_RECOMMENDED_EDGE_PX && (
+        <Notice icon="alert-circle-outline" message={t('options.lowResolution')} />
+      )}
+      {options.canChooseMode && (
+        <ModePicker value={options.conversionMode} onChange={(conversionMode) => updateDraft({ conversionMode })} />
+      )}
+      {options.conversionMode === 'illustrate' && (
+        <StylePicker value={options.style} onChange={(style) => updateDraft({ style })} />
+      )}
+      <ColoredSwitch value={options.isColored} onChange={(isColored) => updateDraft({ isColored })} />
+    </Screen>
+  );
+}

@@ -28,13 +28,13 @@ export function CropControls({ crop }) {
             {t('crop.degrees', { degrees: crop.tiltDegrees })}
           </AppText>
         </View>
+        {/* The slider ignores a value of 0, so its range is shifted to keep "Reset" working. */}
         <Slider
           aria-label={t('crop.straighten')}
-          minimumValue={-MAX_TILT_DEGREES}
-          maximumValue={MAX_TILT_DEGREES}
+          maximumValue={2 * MAX_TILT_DEGREES}
           step={1}
-          value={crop.tiltDegrees}
-          onValueChange={crop.setTiltDegrees}
+          value={crop.tiltDegrees + MAX_TILT_DEGREES}
+          onValueChange={(value) => crop.setTiltDegrees(value - MAX_TILT_DEGREES)}
           minimumTrackTintColor={theme.colors.borderStrong}
           maximumTrackTintColor={theme.colors.borderStrong}
           thumbTintColor={theme.colors.text}
