@@ -4,7 +4,9 @@ import { ApiError, convertHttpError } from './ApiError';
 
 const TOKEN_KEY = 'authToken';
 const REQUEST_TIMEOUT_MS = 20_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** The timeout of a request that transfers an image, a recording or an artwork. */
+export const TRANSFER_TIMEOUT_MS = 120_000;
 
 /** Returns the phone's IANA time zone. */
 export const getTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -18,8 +20,11 @@ export function createApiClient({ apiUrl, secureStore }) {
   let tokenPromise = null;
 
   async function createAnonymousToken() {
-    const data = { timeZone: getTimeZone() };
-    const { token } = await sendRequest({ method: 'post', url: '/auth/anonymous', data });
+    const createUser = (timeZone) => sendRequest({ method: 'post', url: '/auth/anonymous', data: { timeZone } });
+    // A phone with a manual offset reports a name such as GMT+05:30, which the server refuses.
+    const { token } = await createUser(getTimeZone()).catch((error) =>
+      error.code === 'validation_failed' ? createUser('UTC') : Promise.reject(error),
+    );
     await secureStore.setItem(TOKEN_KEY, token);
     return token;
   }
@@ -61,7 +66,7 @@ export function createApiClient({ apiUrl, secureStore }) {
     const data = new FormData();
     data.append('file', filePart);
     const headers = { 'Content-Type': 'multipart/form-data' };
-    return request({ method: 'post', url, data, headers, timeout: UPLOAD_TIMEOUT_MS, ...options });
+    return request({ method: 'post', url, data, headers, timeout: TRANSFER_TIMEOUT_MS, ...options });
   }
 
   return {

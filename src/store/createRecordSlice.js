@@ -23,11 +23,19 @@ export function createRecordSlice({ name, initialState, reducers, extraReducers 
     reducers: {
       addRecord: adapter.addOne,
       updateRecord: adapter.updateOne,
-      removeRecords: adapter.removeMany,
+      updateRecords: adapter.updateMany,
+      setRecord: adapter.setOne,
+      // A deletion. Other slices drop their references on it, and set `updatedAt` to `meta.removedAt` where they do.
+      removeRecords: {
+        prepare: (ids) => ({ payload: ids, meta: { removedAt: dayjs().toISOString() } }),
+        reducer: (state, { payload: ids }) => adapter.removeMany(state, ids),
+      },
+      // Takes records off this phone and leaves the references to them.
+      evictRecords: adapter.removeMany,
       editRecord: {
         prepare: ({ id, changes }) => ({ payload: { id, changes: { ...changes, updatedAt: dayjs().toISOString() } } }),
         reducer(state, { payload: { id, changes } }) {
-          adapter.updateOne(state, { id, changes });
+          adapter.updateOne(state, { id, changes: { ...changes, syncState: 'local' } });
           delete state.entities[id]?.isProvisional;
         },
       },
