@@ -2,11 +2,14 @@
 
 import contourpy
 import numpy as np
+from numpy.typing import ArrayLike
 
 from tintling.line_art.arrays import FloatImage, Floats, Indices, Points
 
 MIN_POINT_COUNT = 8
 BORDER_VALUE = -1e6
+# Two samples of padding come before the first pixel, whose center is at 0.5.
+PADDED_ORIGIN = -1.5
 MIN_CORNER_ANGLE_RAD = np.radians(32)
 MIN_TIP_ANGLE_RAD = np.radians(115)
 # On an arc, the turn over twice the distance is twice as large (ratio 0.5); at a corner it is the same (ratio 1).
@@ -18,13 +21,25 @@ TANGENT_POINT_COUNT = 2
 MAX_CORNER_SHIFT_PX = 1.5
 
 
+def convert_to_points(coordinates: ArrayLike) -> Points:
+    """Convert (x, y) pairs, as OpenCV and ContourPy return them."""
+    return np.asarray(coordinates, np.float64).ravel().view(np.complex128)
+
+
+def convert_to_coordinates(points: Points) -> Floats:
+    return np.column_stack([points.real, points.imag])
+
+
 def find_contours(image: FloatImage, level: float) -> list[Points]:
     """Return the closed curves on which `image` equals `level`. Each ends with its first point."""
     height, width = image.shape
     # Two extra samples on each border, a copy and a very low value, close the contours exactly along the border.
     padded_image = np.pad(np.pad(image, 1, mode="edge"), 1, constant_values=BORDER_VALUE)
     generator = contourpy.contour_generator(z=padded_image, line_type=contourpy.LineType.Separate)
-    return [(np.asarray(line) - 1.5).clip(0, [width, height]) @ np.array([1, 1j]) for line in generator.lines(level)]
+    return [
+        convert_to_points((np.asarray(line) + PADDED_ORIGIN).clip(0, [width, height]))
+        for line in generator.lines(level)
+    ]
 
 
 def resample_contour(contour: Points, spacing_px: float) -> Points:

@@ -1,8 +1,9 @@
 """Convert a raster image to a page."""
 
 from tintling.line_art.arrays import InkMap, LabelImage, Mask, RgbImage
+from tintling.line_art.colored_ink import extract_colored_ink
 from tintling.line_art.errors import UnusablePageError
-from tintling.line_art.gaps import close_gaps
+from tintling.line_art.gaps import find_links
 from tintling.line_art.ink import EDGE_LEVEL, extract_ink, smooth_line_mask
 from tintling.line_art.layout import compute_enlargement, resize_image, resize_to_page
 from tintling.line_art.outline import trace_outline
@@ -25,7 +26,8 @@ def convert_line_art(image: RgbImage, color_source: RgbImage | None = None) -> P
 
 def convert_colored_art(image: RgbImage) -> Page:
     """Convert flat colors inside black outlines; each region suggests the color that it has in `image`."""
-    return convert_line_art(image, image)
+    ink = extract_colored_ink(resize_to_page(image))
+    return build_page(ink, find_regions(ink), image, compute_enlargement(image))
 
 
 def convert_line_mask(
@@ -33,19 +35,25 @@ def convert_line_mask(
     color_source: RgbImage | None = None,
     max_gap_width_px: int = MAX_GAP_WIDTH_PX,
     min_region_count: int = MIN_REGION_COUNT,
+    link_mask: Mask | None = None,
 ) -> Page:
-    """Convert a mask in page units that is true on lines."""
+    """Convert a mask in page units that is true on lines. `link_mask` adds boundaries that are not drawn."""
     ink = smooth_line_mask(line_mask)
-    return build_page(ink, find_regions(ink, max_gap_width_px, min_region_count), color_source, source_pixel_size=1)
+    region_labels = find_regions(ink, max_gap_width_px, min_region_count, link_mask)
+    return build_page(ink, region_labels, color_source, source_pixel_size=1)
 
 
 def find_regions(
-    ink: InkMap, max_gap_width_px: int = MAX_GAP_WIDTH_PX, min_region_count: int = MIN_REGION_COUNT
+    ink: InkMap,
+    max_gap_width_px: int = MAX_GAP_WIDTH_PX,
+    min_region_count: int = MIN_REGION_COUNT,
+    link_mask: Mask | None = None,
 ) -> LabelImage:
     """Label what each tap fills. Raise UnusablePageError if the result is not a coloring page."""
     line_mask = ink > EDGE_LEVEL
     check_ink_coverage(line_mask)
-    region_labels = flood_fill_regions(close_gaps(line_mask, max_gap_width_px))
+    boundary_mask = line_mask if link_mask is None else line_mask | link_mask
+    region_labels = flood_fill_regions(boundary_mask, find_links(line_mask, max_gap_width_px))
     check_region_count(region_labels, min_region_count)
     return region_labels
 

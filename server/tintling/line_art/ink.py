@@ -6,6 +6,7 @@ import numpy as np
 from tintling.line_art.arrays import FloatImage, GrayImage, InkMap, Mask, RgbImage
 
 EDGE_LEVEL = 0.5
+LUMA_WEIGHT = 0.3
 PAPER_WINDOW_PX = 245
 PAPER_DOWNSCALE = 8
 MIN_PAPER_LEVEL = 128
@@ -18,14 +19,12 @@ MIN_PEAK_DARKNESS = 0.5
 MIN_SPECK_AREA_PX = 16
 MIN_HOLE_AREA_PX = 6
 MASK_BLUR_SIGMA_PX = 0.8
+MIN_MASK_INK_LEVEL = 0.55
 
 
 def extract_ink(image: RgbImage) -> InkMap:
     """Return the ink of dark lines on light paper."""
-    red, green, blue = cv2.split(image)
-    max_channel = cv2.max(cv2.max(red, green), blue)
-    gray = np.asarray(cv2.addWeighted(max_channel, 0.7, cv2.cvtColor(image, cv2.COLOR_RGB2GRAY), 0.3, 0), np.uint8)
-    darkness = 1 - remove_shading(normalize_tone(gray))
+    darkness = 1 - remove_shading(normalize_tone(convert_to_gray(image)))
     peak_darkness = cv2.dilate(darkness, np.ones((PEAK_WINDOW_PX, PEAK_WINDOW_PX), np.uint8))
     return remove_noise(np.asarray(darkness / np.maximum(peak_darkness, MIN_PEAK_DARKNESS), np.float32))
 
@@ -33,7 +32,18 @@ def extract_ink(image: RgbImage) -> InkMap:
 def smooth_line_mask(line_mask: Mask) -> InkMap:
     """Return antialiased ink for a binary mask, in which no line pixel is lost."""
     ink = cv2.GaussianBlur(line_mask.astype(np.float32), (0, 0), MASK_BLUR_SIGMA_PX)
-    return remove_noise(np.maximum(ink, line_mask * np.float32(EDGE_LEVEL + 0.05), dtype=np.float32))
+    return remove_noise(np.maximum(ink, line_mask * np.float32(MIN_MASK_INK_LEVEL), dtype=np.float32))
+
+
+def convert_to_gray(image: RgbImage) -> GrayImage:
+    """Weight the brightest channel above luma, so that stray colors count as paper."""
+    luma = cv2.cvtColor(image, cv2.COLOR_RGB2GRAY)
+    return np.asarray(cv2.addWeighted(compute_max_channel(image), 1 - LUMA_WEIGHT, luma, LUMA_WEIGHT, 0), np.uint8)
+
+
+def compute_max_channel(image: RgbImage) -> GrayImage:
+    red, green, blue = cv2.split(image)
+    return np.asarray(cv2.max(cv2.max(red, green), blue), np.uint8)
 
 
 def normalize_tone(gray: GrayImage) -> GrayImage:

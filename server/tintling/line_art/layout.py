@@ -8,6 +8,8 @@ from tintling.line_art.errors import UnusablePageError
 from tintling.line_art.page import PAGE_SHORT_EDGE_PX
 
 MAX_ASPECT_RATIO = 4
+MAX_FRAME_LEVEL = 80
+MAX_DARK_MARGIN_FRACTION = 0.5
 
 
 def compute_page_size(width: int, height: int) -> tuple[int, int]:
@@ -30,15 +32,23 @@ def resize_to_page(image: RgbImage) -> RgbImage:
 
 
 def pad_to_size(image: RgbImage, width: int, height: int) -> RgbImage:
-    """Scale `image` to fit `width` x `height` without stretching, centered on white."""
+    """Scale `image` to fit `width` x `height` without stretching, centered.
+
+    The margins repeat the edge pixels, so a horizon runs on to the edge of the page and still separates sky and ground.
+    """
     scale = min(width / image.shape[1], height / image.shape[0])
     fitted_width = max(1, round(image.shape[1] * scale))
     fitted_height = max(1, round(image.shape[0] * scale))
     left, top = (width - fitted_width) // 2, (height - fitted_height) // 2
-    padded_image = np.full((height, width, 3), 255, np.uint8)
-    padded_image[top : top + fitted_height, left : left + fitted_width] = resize_image(
-        image, fitted_width, fitted_height
-    )
+    right, bottom = width - fitted_width - left, height - fitted_height - top
+    fitted_image = resize_image(image, fitted_width, fitted_height)
+    padded_image = np.pad(fitted_image, ((top, bottom), (left, right), (0, 0)), mode="edge")
+    for window in np.s_[:top], np.s_[height - bottom :], np.s_[:, :left], np.s_[:, width - right :]:
+        margin = padded_image[window]
+        is_dark = margin.max(axis=2) < MAX_FRAME_LEVEL
+        # A frame along the edge would repeat into a black bar.
+        if np.count_nonzero(is_dark) > MAX_DARK_MARGIN_FRACTION * is_dark.size:
+            margin.fill(255)
     return padded_image
 
 

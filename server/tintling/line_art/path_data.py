@@ -3,6 +3,7 @@
 import numpy as np
 
 from tintling.line_art.arrays import Points
+from tintling.line_art.contours import convert_to_coordinates
 
 
 def format_polygon(vertices: Points) -> str:
@@ -18,5 +19,5 @@ def format_curves(curves: Points) -> str:
 
 
 def format_points(points: Points) -> str:
-    coordinates = np.column_stack([points.real, points.imag]).ravel().round(1).tolist()
+    coordinates = convert_to_coordinates(points).ravel().round(1).tolist()
     return " ".join(f"{coordinate:zg}" for coordinate in coordinates).replace(" -", "-")

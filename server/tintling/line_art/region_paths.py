@@ -5,7 +5,7 @@ import numpy as np
 from scipy import ndimage
 
 from tintling.line_art.arrays import FloatImage, Floats, InkMap, LabelImage, Points, RgbImage
-from tintling.line_art.contours import shift_points
+from tintling.line_art.contours import convert_to_coordinates, convert_to_points, shift_points
 from tintling.line_art.page import Region
 from tintling.line_art.path_data import format_polygon
 from tintling.line_art.regions import expand_regions
@@ -54,16 +54,15 @@ def build_polygon(border_pixels: Points, ink: InkMap, line_depths: FloatImage) -
     # A hairline's pixels all belong to one of its two sides, so the border moves toward the darker side.
     darkness_steps = sample_image(ink, points + normals) - sample_image(ink, points)
     points += normals * (PIXEL_RADIUS * (1 + darkness_steps) + overlap)
-    for coordinates, pixels, size in (points.real, border_pixels.real, width), (points.imag, border_pixels.imag, height):
+    for coordinates, pixels, size in (
+        (points.real, border_pixels.real, width),
+        (points.imag, border_pixels.imag, height),
+    ):
         coordinates[pixels == 0] = -overlap
         coordinates[pixels == size - 1] = size + overlap
 
-    vertices = cv2.approxPolyDP(np.column_stack([points.real, points.imag]).astype(np.float32), tolerance, closed=True)
+    vertices = cv2.approxPolyDP(convert_to_coordinates(points).astype(np.float32), tolerance, closed=True)
     return convert_to_points(vertices.clip(0, [width, height]))
-
-
-def convert_to_points(contour: cv2.typing.MatLike) -> Points:
-    return np.asarray(contour[:, 0, 0] + 1j * contour[:, 0, 1], np.complex128)
 
 
 def sample_image(image: FloatImage, points: Points) -> Floats:
