@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled` and the screen is focused, Android's back button calls `onPress` and does not leave the screen. */
+export function useBackButton(isEnabled, onPress) {
+  const isActive = useIsFocused() && isEnabled;
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}

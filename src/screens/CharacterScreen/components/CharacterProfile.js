@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { CharacterPortrait } from '../../../components/CharacterPortrait';
+import { PressableScale } from '../../../components/PressableScale';
+import { TraitChip } from '../../../components/TraitChip';
+import { theme } from '../../../constants/theme';
+
+/** A character's framed sheet, name, traits and description. */
+export function CharacterProfile({ character, onPressPortrait }) {
+  const { t } = useTranslation('characters');
+  const size = useWindowDimensions().height * 0.3;
+  const { name, traits, description } = character;
+  return (
+    <View style={styles.profile}>
+      <View style={styles.rotation}>
+        <PressableScale label={t('profile.portrait', { name })} onPress={onPressPortrait} style={styles.frame}>
+          <CharacterPortrait character={character} size={size} style={styles.portrait} />
+        </PressableScale>
+      </View>
+      <AppText variant="title" align="center" style={styles.name}>
+        {name}
+      </AppText>
+      {traits.length > 0 && (
+        <View style={styles.traits}>
+          {traits.map((trait) => (
+            <TraitChip key={trait} trait={trait} />
+          ))}
+        </View>
+      )}
+      {description !== '' && (
+        <AppText color="textSecondary" align="center">
+          {description}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { gap: 12 },
+  rotation: { alignSelf: 'center', transform: [{ rotate: '-3deg' }] },
+  frame: {
+    padding: 7,
+    borderRadius: theme.radii.sheet + 2,
+    backgroundColor: theme.colors.card,
+    ...theme.shadows.raised,
+  },
+  portrait: { borderRadius: theme.radii.card + 2 },
+  name: { marginTop: 12 },
+  traits: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
+});
