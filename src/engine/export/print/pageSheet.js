@@ -3,10 +3,10 @@ import { fitBounds } from '../drawing';
 import { createFramedArtwork, getInkColor } from './framedArtwork';
 import { measureSheet } from './paper';
 
-const NAME_ROW_HEIGHT_PT = 36;
+const NAME_ROW_HEIGHT_PT = 30;
 const NAME_LABEL_WIDTH_PT = 44;
 const NAME_LINE_WIDTH_PT = 240;
-const TITLE_ROW_HEIGHT_PT = 50;
+const TITLE_ROW_HEIGHT_PT = 46;
 const CAPTION_ROW_HEIGHT_PT = 84;
 const PAGE_NUMBER_ROW_HEIGHT_PT = 24;
 /** The part of each row that separates its text from the picture. */

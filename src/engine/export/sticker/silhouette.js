@@ -15,10 +15,11 @@ export function createMarginPaint(color, margin) {
   return paint;
 }
 
-function drawSilhouette(canvas, paths, margin) {
+/** Fills `paths`, each grown by `margin`. */
+export function drawSilhouette(canvas, paths, margin, color = PAPER_COLOR) {
   withDisposables((track) => {
-    const fillPaint = track(createPaint(PAPER_COLOR));
-    const marginPaint = track(createMarginPaint(PAPER_COLOR, margin));
+    const fillPaint = track(createPaint(color));
+    const marginPaint = track(createMarginPaint(color, margin));
     for (const path of paths) {
       canvas.drawPath(path, fillPaint);
       if (margin > 0) canvas.drawPath(path, marginPaint);

@@ -1,12 +1,12 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { PAPER_COLOR } from '../../constants';
-import { drawArtwork, drawColorLayer, drawOutline } from '../../drawArtwork';
+import { OUTLINE_COLOR, PAPER_COLOR } from '../../constants';
+import { drawArtwork, drawOutline } from '../../drawArtwork';
 import { expandBounds, getUnionBounds } from '../../geometry';
 import { getPageBounds, getRegionPath } from '../../page';
 import { findRegionIndex } from '../../regionLookup';
 import { createPaint, withDisposables } from '../../skiaObjects';
-import { drawInSilhouette, drawSmoothSilhouette } from './silhouette';
+import { drawInSilhouette, drawSilhouette, drawSmoothSilhouette } from './silhouette';
 
 export const CUTOUT_BACKDROP_COLOR = '#35314B';
 const CUTOUT_BACKDROP_ALPHA = 0.84;
@@ -41,14 +41,17 @@ function drawSticker(canvas, { page, colorLayer }, options) {
   const blurSigma = borderWidth * BLUR_SIGMA_RATIO;
   withDisposables((track) => {
     const regionPaths = regionIndexes.map((index) => getRegionPath(page, index));
-    const paths = [...regionPaths, ...openLines.map(({ pathData }) => track(Skia.Path.MakeFromSVGString(pathData)))];
+    const linePaths = openLines.map(({ pathData }) => track(Skia.Path.MakeFromSVGString(pathData)));
+    const paths = [...regionPaths, ...linePaths];
     if (options.hasCutLine) {
       const cutLineMargin = margin + borderWidth * CUT_LINE_RATIO;
       drawSmoothSilhouette(canvas, paths, { margin: cutLineMargin, blurSigma, color: CUT_LINE_COLOR });
     }
     drawSmoothSilhouette(canvas, paths, { margin, blurSigma, color: PAPER_COLOR });
-    drawInSilhouette(canvas, regionPaths, 0, () => drawColorLayer(canvas, page, colorLayer));
-    drawInSilhouette(canvas, paths, OUTLINE_MARGIN, () => drawOutline(canvas, page));
+    // One even contour hides the stubs of the background's lines.
+    drawSilhouette(canvas, regionPaths, OUTLINE_MARGIN, OUTLINE_COLOR);
+    drawInSilhouette(canvas, regionPaths, 0, () => drawArtwork(canvas, page, colorLayer));
+    if (linePaths.length > 0) drawInSilhouette(canvas, linePaths, OUTLINE_MARGIN, () => drawOutline(canvas, page));
   });
 }
 

@@ -27,7 +27,7 @@ function useStageSize() {
     theme.maxContentWidth,
     Math.max(height * MIN_STAGE_HEIGHT_RATIO, height - RESERVED_HEIGHT),
   );
-  const longEdge = Math.min(MAX_PREVIEW_LONG_EDGE_PX, Math.round(Math.max(stageWidth, stageHeight) * scale));
+  const longEdge = Math.min(MAX_PREVIEW_LONG_EDGE_PX, Math.round(theme.maxContentWidth * scale));
   return { stageWidth, stageHeight, longEdge };
 }
 
@@ -35,7 +35,7 @@ function useStageSize() {
 export function ExportPreview({ format, renderer, job, sheetIndex, cutout }) {
   const { t } = useTranslation('export');
   const { stageWidth, stageHeight, longEdge } = useStageSize();
-  const { data: preview, error, refetch } = usePreview(renderer, job, { longEdge, sheetIndex });
+  const { data: preview, error, isFetching, refetch } = usePreview(renderer, job, { longEdge, sheetIndex });
 
   if (error) {
     return (
@@ -54,16 +54,9 @@ export function ExportPreview({ format, renderer, job, sheetIndex, cutout }) {
   const backgroundColor = cutout ? CUTOUT_BACKDROP_COLOR : theme.tints[FORMATS[format].tint];
   const frameStyle = { width, height, borderRadius: isPdfOutput(job.output) ? 3 : 10 };
   const image = preview && (
-    <Image
-      source={{ uri: preview.uri }}
-      accessible
-      role="img"
-      aria-label={t(`previews.${job.output}`)}
-      alt=""
-      cachePolicy="none"
-      transition={FADE_DURATION_MS}
-      style={frameStyle}
-    />
+    <View accessible role="img" aria-label={t(`previews.${job.output}`)} aria-busy={isFetching}>
+      <Image source={{ uri: preview.uri }} alt="" cachePolicy="none" transition={FADE_DURATION_MS} style={frameStyle} />
+    </View>
   );
 
   return (
