@@ -37,7 +37,7 @@ async function renderFeature(name, status = 'undetermined') {
     return <Button label="Start" onPress={async () => outcomes.push(await requestPermission(name))} />;
   }
   await renderScreens(runtime, { Prompt: FeatureScreen, Permission: PermissionScreen });
-  return { permissions, outcomes, store: runtime.store };
+  return { ...runtime.services, outcomes, store: runtime.store };
 }
 
 describe.each(SYSTEM_NAMES)('%s with a system request', (name) => {
@@ -183,7 +183,8 @@ test('blocking tracking in the system withdraws the consent, on iOS only', async
 });
 
 test('a system request that throws does not trap the user on the pre-prompt', async () => {
-  const { permissions, outcomes } = await renderFeature('camera');
+  const { permissions, crashReports, outcomes } = await renderFeature('camera');
+  jest.spyOn(crashReports, 'reportError').mockReturnValue();
   jest.spyOn(permissions, 'requestAccess').mockRejectedValue(new Error('No current activity'));
   await pressControl('Start');
 

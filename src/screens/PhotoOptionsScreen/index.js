@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ColoredSwitch } from '../../components/ColoredSwitch';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { PhotoCard } from '../../components/PhotoCard';
 import { Screen, ScreenFrame } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StylePicker } from '../../components/StylePicker';
 import { UsageLabel } from '../../components/UsageLabel';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { CropButton } from './components/CropButton';
 import { ModePicker } from './components/ModePicker';
 import { usePhotoOptionsState } from './usePhotoOptionsState';
 
@@ -26,11 +24,11 @@ export function PhotoOptionsScreen({ navigation, route }) {
   // Picking a variant ends the draft while this screen is still in the stack.
   if (!croppedPhoto) return <ScreenFrame />;
 
-  const { path, width, height, pageLayout } = croppedPhoto;
+  const { path, width, height } = croppedPhoto;
   const editCrop = () => navigation.popTo('PhotoCrop', route.params);
   return (
     <Screen
-      header={<ScreenHeader title={t('options.title')} />}
+      header={<ScreenHeader title={t('options.title')} accessory={<CropButton path={path} onPress={editCrop} />} />}
       footer={
         <>
           {isOnline ? <UsageLabel /> : <Notice icon="cloud-offline-outline" message={t('options.offline')} />}
@@ -38,16 +36,6 @@ export function PhotoOptionsScreen({ navigation, route }) {
         </>
       }
     >
-      <PhotoCard
-        path={path}
-        aspectRatio={width / height}
-        title={t('options.photo')}
-        accessory={<IconButton icon="crop" variant="control" label={t('options.editCrop')} onPress={editCrop} />}
-      >
-        <AppText variant="caption" color="textSecondary">
-          {t(`options.layouts.${pageLayout}`)}
-        </AppText>
-      </PhotoCard>
       {Math.min(width, height) < MIN_RECOMMENDED_EDGE_PX && (
         <Notice icon="alert-circle-outline" message={t('options.lowResolution')} />
       )}

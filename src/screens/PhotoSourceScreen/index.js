@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
-import { PhotoCard } from '../../components/PhotoCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { DraftCard } from './components/DraftCard';
 import { PhotoIntroduction } from './components/PhotoIntroduction';
 import { PhotoTips } from './components/PhotoTips';
 import { usePhotoSourceState } from './usePhotoSourceState';
@@ -38,17 +36,7 @@ export function PhotoSourceScreen({ route }) {
   return (
     <Screen header={<ScreenHeader title={t('source.title')} />} footer={buttons} contentStyle={styles.content}>
       <PhotoIntroduction kind={route.params?.generation?.request?.kind} isSmall={Boolean(draftPath)} />
-      {draftPath && (
-        <PhotoCard
-          path={draftPath}
-          title={t('source.draft.title')}
-          accessory={
-            <IconButton icon="trash-outline" variant="plain" label={t('source.draft.discard')} onPress={discardDraft} />
-          }
-        >
-          <Chip label={t('source.draft.resume')} icon="arrow-forward" onPress={resumeDraft} />
-        </PhotoCard>
-      )}
+      {draftPath && <DraftCard path={draftPath} onResume={resumeDraft} onDiscard={discardDraft} />}
       <PhotoTips />
     </Screen>
   );

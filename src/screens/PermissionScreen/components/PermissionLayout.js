@@ -13,7 +13,11 @@ export function PermissionLayout({ illustration, title, message, children, ...sc
     <Screen contentStyle={[styles.content, isCompact && styles.compactContent]} {...screenProps}>
       <View style={styles.introduction}>
         <Illustration name={illustration} heightRatio={isCompact ? 0.14 : 0.26} />
-        <AppText variant={isCompact ? 'heading' : 'title'} align="center" style={styles.title}>
+        <AppText
+          variant={isCompact ? 'heading' : 'title'}
+          align="center"
+          style={isCompact ? styles.compactTitle : styles.title}
+        >
           {title}
         </AppText>
         <AppText variant={isCompact ? 'caption' : 'body'} color="textSecondary" align="center" style={styles.message}>
@@ -30,5 +34,6 @@ const styles = StyleSheet.create({
   compactContent: { gap: 10, paddingTop: 0, paddingBottom: 4 },
   introduction: { alignItems: 'center', gap: 6 },
   title: { maxWidth: 280 },
+  compactTitle: { maxWidth: 220 },
   message: { maxWidth: 340 },
 });

@@ -32,7 +32,7 @@ export function PhotoTips() {
         })}
       </View>
       <AppText variant="caption" color="textSecondary">
-        {t('tips.drawing')}
+        {t('tips.advice')}
       </AppText>
     </Card>
   );
