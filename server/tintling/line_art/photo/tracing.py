@@ -1,18 +1,88 @@
-"""Trace a photo to coloring pages."""
+"""Trace a photo to coloring pages, with no model and no outside service."""
 
-import cv2
+import numpy as np
 
 from tintling.line_art.arrays import Mask, RgbImage
 from tintling.line_art.conversion import convert_line_mask
 from tintling.line_art.layout import resize_to_page
 from tintling.line_art.page import Page
+from tintling.line_art.photo.analysis import PhotoAnalysis, Subject, analyze_photo
+from tintling.line_art.photo.filters import (
+    blur_image,
+    fill_small_holes,
+    label_components,
+    remove_small_components,
+    resize_mask,
+    select_components,
+)
+from tintling.line_art.photo.linking import find_links
+from tintling.line_art.photo.strokes import draw_strokes, extract_strokes, sample_stroke
+from tintling.line_art.photo.styles import TRACE_STYLES, TraceStyle
 
-
-def trace_line_masks(image: RgbImage) -> list[Mask]:
-    gray = cv2.GaussianBlur(cv2.cvtColor(resize_to_page(image), cv2.COLOR_RGB2GRAY), (0, 0), 3)
-    kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (5, 5))
-    return [cv2.dilate(cv2.Canny(gray, threshold / 3, threshold), kernel) > 0 for threshold in (30, 40, 50, 60)]
+SEED_STRENGTH_RATIO = 1.8
+MIN_SEED_AREA_PX = 15
+BACKGROUND_SUPPORT_MARGIN = 0.25
+MIN_BOUNDARY_AREA_PX = 500
+MIN_BACKGROUND_LINE_AREA_PX = 1000
+SILHOUETTE_EXTRA_WIDTH_PX = 3
+MAX_LINK_LENGTH_PX = 70
+MIN_SPUR_LENGTH_PX = 10
+MIN_HOLE_AREA_PX = 30
+MIN_SPECK_AREA_PX = 40
 
 
 def trace_photo(image: RgbImage) -> list[Page]:
-    return [convert_line_mask(line_mask, image) for line_mask in trace_line_masks(image)]
+    """Return four pages, the best default first, whose regions suggest the photo's colors."""
+    page_image = resize_to_page(image)
+    return [convert_line_mask(line_mask, page_image, min_region_count=1) for line_mask in trace_line_masks(page_image)]
+
+
+def trace_line_masks(image: RgbImage) -> list[Mask]:
+    """Return the lines of the four variants in page units."""
+    analysis = analyze_photo(resize_to_page(image))
+    return [draw_variant(analysis, style) for style in TRACE_STYLES]
+
+
+def draw_variant(analysis: PhotoAnalysis, style: TraceStyle) -> Mask:
+    subject = analysis.subject
+    has_background = style.has_background or not subject.is_separable
+    lines = select_flow_lines(analysis, style) | draw_boundaries(analysis, style)
+    lines &= ~analysis.face_mask & (subject.mask | has_background)
+    outline = subject.silhouette if has_background else subject.outline
+    lines |= draw_strokes(outline, lines.shape, style.line_width_px + SILHOUETTE_EXTRA_WIDTH_PX)
+    lines = remove_short_lines(lines | analysis.face_lines, subject, style) | analysis.face_lines
+    lines |= draw_links(lines, style) & ~analysis.face_mask
+    lines |= analysis.dark_features & subject.mask & ~analysis.face_mask
+    return remove_small_components(fill_small_holes(blur_image(lines, 1.2) > 0.45, MIN_HOLE_AREA_PX), MIN_SPECK_AREA_PX)
+
+
+def remove_short_lines(lines: Mask, subject: Subject, style: TraceStyle) -> Mask:
+    labels = label_components(lines)
+    pixel_weights = np.where(subject.mask[lines], 1 / style.min_line_area_px, 1 / MIN_BACKGROUND_LINE_AREA_PX)
+    return (np.bincount(labels[lines], pixel_weights, minlength=1) >= 1).take(labels)
+
+
+def draw_links(lines: Mask, style: TraceStyle) -> Mask:
+    """Close the shapes that are almost closed. Half resolution is precise enough to find the gaps."""
+    half_lines = resize_mask(lines, (lines.shape[0] // 2, lines.shape[1] // 2))
+    links = find_links(extract_strokes(half_lines, MIN_SPUR_LENGTH_PX // 2), half_lines.shape, MAX_LINK_LENGTH_PX // 2)
+    return draw_strokes([2 * link + 0.5 + 0.5j for link in links], lines.shape, style.line_width_px - 1)
+
+
+def select_flow_lines(analysis: PhotoAnalysis, style: TraceStyle) -> Mask:
+    """Keep the lines that are strong somewhere, for as far as they can be followed."""
+    strength = analysis.fine_line_strength if style.has_fine_lines else analysis.coarse_line_strength
+    thresholds = np.full_like(strength, style.background_line_strength)
+    thresholds[analysis.subject.mask] = style.subject_line_strength
+    return select_components(strength > thresholds, strength > SEED_STRENGTH_RATIO * thresholds, MIN_SEED_AREA_PX)
+
+
+def draw_boundaries(analysis: PhotoAnalysis, style: TraceStyle) -> Mask:
+    """Draw the well-supported segment boundaries, which close the shapes that flow lines leave open."""
+    strokes = []
+    for stroke, support in analysis.boundaries:
+        background_share = 1 - sample_stroke(analysis.subject.mask, stroke).mean()
+        if support > style.min_boundary_support + BACKGROUND_SUPPORT_MARGIN * background_share:
+            strokes.append(stroke)
+    boundary_mask = draw_strokes(strokes, analysis.subject.mask.shape, style.line_width_px)
+    return remove_small_components(boundary_mask, MIN_BOUNDARY_AREA_PX)
