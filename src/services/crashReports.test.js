@@ -94,11 +94,12 @@ test('without an API key nothing is sent', async () => {
   expect(fetchMock).not.toHaveBeenCalled();
 });
 
-test('a failed delivery logs nothing', async () => {
+test('a failed delivery is retried without logging', async () => {
   const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
-  fetchMock.mockRejectedValue(new Error('Network request failed'));
+  fetchMock.mockRejectedValueOnce(new Error('Network request failed'));
 
   await capturePayload(await startCrashReports());
 
+  await waitFor(() => expect(fetchMock).toHaveBeenCalledTimes(2));
   consoleSpies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
 });

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 
 import { createId } from '../services/ids';
 import { selectOwnerId } from './accountSlice';
+import { applyRecordEdit } from './applyRecordEdit';
 
 /** Returns the fields that every new artwork, character and story starts with. */
 export function createRecordFields(state) {
@@ -33,10 +34,9 @@ export function createRecordSlice({ name, initialState, reducers, extraReducers 
       // Takes records off this phone and leaves the references to them.
       evictRecords: adapter.removeMany,
       editRecord: {
-        prepare: ({ id, changes }) => ({ payload: { id, changes: { ...changes, updatedAt: dayjs().toISOString() } } }),
-        reducer(state, { payload: { id, changes } }) {
-          adapter.updateOne(state, { id, changes: { ...changes, syncState: 'local' } });
-          delete state.entities[id]?.isProvisional;
+        prepare: (payload) => ({ payload, meta: { updatedAt: dayjs().toISOString() } }),
+        reducer(state, { payload: { id, changes }, meta }) {
+          if (state.entities[id]) applyRecordEdit(state.entities[id], changes, meta.updatedAt);
         },
       },
       ...reducers,

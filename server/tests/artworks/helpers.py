@@ -16,7 +16,6 @@ CONTENT_BY_COLLECTION = {
         "status": "draft",
         "templateId": None,
         "characterId": None,
-        "progress": 0.5,
         "page": PAGE,
         "operationLog": '{"type":"fill","regionIndex":0,"color":"#FF7A66"}\n',
     },

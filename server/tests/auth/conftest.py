@@ -28,7 +28,9 @@ async def account_resources(account_client, mailer, session, resources):
     await add_usage(session, generation.user_id, generation.usage_day, 1)
 
     await resources.media_storage.write_file(UPLOAD_BUCKET, "doodle.png", b"image bytes")
-    session.add(Upload(key="doodle.png", user_id=account_client.user_id, expires_at=datetime.now(UTC) + timedelta(days=1)))
+    session.add(
+        Upload(key="doodle.png", user_id=account_client.user_id, expires_at=datetime.now(UTC) + timedelta(days=1))
+    )
     await session.commit()
 
     record_id = str(uuid4())

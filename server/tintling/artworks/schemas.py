@@ -25,7 +25,6 @@ class ArtworkContent(RecordContent):
     status: Literal["draft", "finished"]
     template_id: str | None = Field(max_length=200)
     character_id: UUID | None
-    progress: float = Field(ge=0, le=1)
     page: Page
     operation_log: str = Field(description="The text of operations.jsonl. The server does not parse it.")
 

@@ -30,16 +30,22 @@ export function SettingsScreen() {
   return (
     <ScreenFrame>
       <TabHeader title={t('title')} />
-      <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
-        <View style={columnStyle}>
-          {email && !isSessionExpired ? <AccountCard email={email} /> : <SignInCard expiredEmail={email} />}
-          <SubscriptionSection />
-          <PermissionsSection />
-        </View>
-        <View style={columnStyle}>
-          <PrivacySection />
-          <AboutSection />
-          <AccountActions canSignOut={email !== null} />
+      <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, styles.column]}>
+        {email && !isSessionExpired ? (
+          <AccountCard email={email} />
+        ) : (
+          <SignInCard expiredEmail={email} isWide={isWide} />
+        )}
+        <View style={[styles.column, isWide && styles.wideColumns]}>
+          <View style={columnStyle}>
+            <SubscriptionSection />
+            <PermissionsSection />
+          </View>
+          <View style={columnStyle}>
+            <PrivacySection />
+            <AboutSection />
+            <AccountActions canSignOut={email !== null} />
+          </View>
         </View>
       </ScrollView>
     </ScreenFrame>
@@ -48,7 +54,7 @@ export function SettingsScreen() {
 
 const styles = StyleSheet.create({
   content: { padding: theme.gutter, paddingTop: 4, gap: 20 },
-  wideContent: { flexDirection: 'row', alignItems: 'flex-start' },
+  wideColumns: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { gap: 20 },
   wideColumn: { flex: 1 },
 });

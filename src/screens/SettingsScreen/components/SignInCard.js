@@ -12,20 +12,20 @@ import { theme } from '../../../constants/theme';
 const GRADIENT = { colors: [theme.tints.coral, theme.tints.yellow], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 /** Invites an anonymous user to sign in. `expiredEmail` is the address of an expired session. */
-export function SignInCard({ expiredEmail }) {
+export function SignInCard({ expiredEmail, isWide }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const textKey = expiredEmail ? 'account.expired' : 'account.anonymous';
   return (
-    <LinearGradient {...GRADIENT} style={styles.card}>
-      <View style={styles.row}>
+    <LinearGradient {...GRADIENT} style={[styles.card, isWide && styles.wideCard]}>
+      <View style={[styles.row, isWide && styles.wideRow]}>
         <View style={styles.text}>
           <AppText variant="heading">{t(`${textKey}.title`)}</AppText>
           <AppText variant="caption">{t(`${textKey}.message`, { email: expiredEmail })}</AppText>
         </View>
         <Image source={ILLUSTRATIONS.signIn} alt="" style={styles.illustration} />
       </View>
-      <Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
+      <Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} style={styles.button} />
     </LinearGradient>
   );
 }
@@ -33,6 +33,9 @@ export function SignInCard({ expiredEmail }) {
 const styles = StyleSheet.create({
   card: { padding: 16, paddingTop: 12, gap: 10, borderRadius: theme.radii.sheet },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wideCard: { paddingRight: 24, paddingBottom: 12, flexDirection: 'row', alignItems: 'center' },
+  wideRow: { flex: 1, flexDirection: 'row-reverse', gap: 16 },
+  button: { minWidth: 180 },
   text: { flex: 1, gap: 4 },
   illustration: { width: 96, height: 96 },
 });

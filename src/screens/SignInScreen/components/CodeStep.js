@@ -1,53 +1,37 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { CODE_LENGTH } from '../useSignInState';
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
-import { SignInError } from './SignInError';
 import { SignInLayout } from './SignInLayout';
 
-const ERROR_ILLUSTRATIONS = { offline: 'offline', code_expired: 'timeout', too_many_attempts: 'permissionDenied' };
-
 /** Asks for the mailed code. */
-export function CodeStep(state) {
-  const { sentCode, code, errorCode, needsNewCode, isSending, isVerifying } = state;
+export function CodeStep({ sentCode, code, errorCode, needsNewCode, isSending, isVerifying, ...actions }) {
   const { t } = useTranslation('account');
+  useBackButton(true, actions.editEmail);
   const footer = needsNewCode ? (
-    <Button label={t('code.resend')} isBusy={isSending} onPress={state.resendCode} />
+    <Button label={t('code.resend')} isBusy={isSending} onPress={actions.resendCode} />
   ) : (
     <Button
       label={t('code.submit')}
       isBusy={isVerifying}
       isDisabled={code.length < CODE_LENGTH}
-      onPress={state.submitCode}
+      onPress={actions.submitCode}
     />
-  );
-  const message = (
-    <>
-      {`${t('code.message')}\n`}
-      <AppText variant="bodyBold">{sentCode.email}</AppText>
-    </>
   );
 
   return (
-    <SignInLayout
-      illustration={ERROR_ILLUSTRATIONS[errorCode] ?? 'signIn'}
-      title={t('code.title')}
-      message={message}
-      footer={footer}
-      onBack={state.editEmail}
-    >
+    <SignInLayout state={errorCode ?? 'code'} email={sentCode.email} footer={footer} onBack={actions.editEmail}>
       <CodeField
         code={code}
         isInvalid={errorCode === 'invalid_code'}
         isDisabled={needsNewCode}
-        onChange={state.changeCode}
+        onChange={actions.changeCode}
       />
-      {errorCode && <SignInError errorCode={errorCode} />}
       {!needsNewCode && (
-        <ResendButton resendTime={sentCode.resendTime} isDisabled={isSending} onPress={state.resendCode} />
+        <ResendButton resendTime={sentCode.resendTime} isDisabled={isSending} onPress={actions.resendCode} />
       )}
     </SignInLayout>
   );

@@ -7,7 +7,6 @@ import { Button } from '../../../components/Button';
 import { PressableScale } from '../../../components/PressableScale';
 import { TextField } from '../../../components/TextField';
 import { theme } from '../../../constants/theme';
-import { SignInError } from './SignInError';
 import { SignInLayout } from './SignInLayout';
 
 function LegalLink({ documentName }) {
@@ -29,9 +28,7 @@ export function EmailStep({ control, errorCode, isSending, submitEmail }) {
   const { t } = useTranslation('account');
   return (
     <SignInLayout
-      illustration={errorCode === 'offline' ? 'offline' : 'signIn'}
-      title={t('email.title')}
-      message={t('email.message')}
+      state={errorCode ?? 'email'}
       footer={
         <>
           <Button label={t('email.submit')} isBusy={isSending} onPress={submitEmail} />
@@ -54,13 +51,10 @@ export function EmailStep({ control, errorCode, isSending, submitEmail }) {
         enterKeyHint="send"
         onSubmitEditing={submitEmail}
       />
-      {errorCode ? (
-        <SignInError errorCode={errorCode} />
-      ) : (
-        <AppText variant="caption" color="textSecondary">
-          {t('email.hint')}
-        </AppText>
-      )}
+
+      <AppText variant="caption" color="textSecondary">
+        {t('email.hint')}
+      </AppText>
     </SignInLayout>
   );
 }
