@@ -2,8 +2,10 @@
 
 import asyncio
 import os
+import shutil
 import signal
-from contextlib import ExitStack
+from collections.abc import Iterator
+from contextlib import contextmanager, nullcontext
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
@@ -27,6 +29,7 @@ from tintling.config import Settings, load_settings
 from tintling.database import migrate_database, open_database
 from tintling.logs import configure_logging
 from tintling.templates.commands import seed_with_progress
+from tintling.templates.files import TEMPLATES_BUCKET
 
 SHUTDOWN_TIMEOUT_SECONDS = 2
 
@@ -60,6 +63,18 @@ def prepare_database(settings: Settings) -> None:
     asyncio.run(create_test_logins(settings.database_url))
 
 
+@contextmanager
+def use_temporary_storage(settings: Settings) -> Iterator[None]:
+    """Point `settings` at a new database and media directory, and delete both afterward."""
+    with create_temporary_database() as database_url, TemporaryDirectory(prefix="tintling-") as media_directory:
+        settings.database_url = database_url
+        # Templates are converted in the permanent directory, where the next run finds them.
+        seed_with_progress(settings)
+        shutil.copytree(settings.media_directory / TEMPLATES_BUCKET, Path(media_directory, TEMPLATES_BUCKET))
+        settings.media_directory = Path(media_directory)
+        yield
+
+
 def create_development_app(settings: Settings) -> FastAPI:
     app = create_app(settings, mailer=log_mailer.LogMailer(), receipt_verifier=FakeReceiptVerifier())
     app.include_router(log_mailer.router)
@@ -84,10 +99,7 @@ def run_server(
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     settings = load_development_settings(port)
     check_database_connection(settings.database_url)
-    with ExitStack() as exit_stack:
-        if temporary:
-            settings.database_url = exit_stack.enter_context(create_temporary_database())
-            settings.media_directory = Path(exit_stack.enter_context(TemporaryDirectory(prefix="tintling-")))
+    with use_temporary_storage(settings) if temporary else nullcontext():
         prepare_database(settings)
         app = create_development_app(settings)
         uvicorn.run(app, host=host, port=port, timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS)

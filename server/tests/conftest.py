@@ -1,40 +1,14 @@
-from datetime import UTC, datetime, timedelta
-from uuid import UUID, uuid4
-
-import httpx
 import psycopg
 import pytest
 from sqlmodel import SQLModel
 
 from dev.databases import create_temporary_database
-from dev.fake_receipt_verifier import FakeReceipt, FakeReceiptVerifier
+from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.log_mailer import LogMailer
 from tests.auth.helpers import sign_in
+from tests.clients import ApiClient
+from tests.settings import ADMIN_TOKEN, build_settings
 from tintling.app import create_app
-from tintling.config import Settings
-
-ADMIN_TOKEN = "test-admin-token-0123456789abcdef"
-
-
-class ApiClient(httpx.AsyncClient):
-    """An in-process client. After `sign_up`, it sends the token of its own anonymous user."""
-
-    def __init__(self, app, **options):
-        super().__init__(transport=httpx.ASGITransport(app), base_url="http://testserver", **options)
-
-    async def sign_up(self, time_zone="UTC"):
-        response = await self.post("/auth/anonymous", json={"timeZone": time_zone})
-        credentials = response.raise_for_status().json()
-        self.user_id = UUID(credentials["userId"])
-        self.token = credentials["token"]
-        self.headers["Authorization"] = f"Bearer {self.token}"
-
-    async def purchase_pro(self, transaction_id=None, duration=timedelta(days=30)):
-        receipt = FakeReceipt(
-            transaction_id=transaction_id or uuid4().hex, plan_id="monthly", expires_at=datetime.now(UTC) + duration
-        )
-        response = await self.post("/billing/verify", json={"receipt": receipt.model_dump_json(by_alias=True)})
-        return response.raise_for_status().json()
 
 
 def pytest_xdist_auto_num_workers(config):
@@ -60,22 +34,10 @@ def database_url(migrated_database_url):
 @pytest.fixture
 def settings(request, database_url, tmp_path):
     """Test settings. `@pytest.mark.settings(name=value)` overrides one. The generation worker is off."""
-    values = {
-        "database_url": database_url,
-        "media_directory": tmp_path / "media",
-        "secret_key": "test-secret-key-0123456789abcdef0",
-        "admin_token": ADMIN_TOKEN,
-        "image_api_url": "http://images.invalid/v1",
-        "image_api_key": "test-image-key",
-        "image_model": "test-image-model",
-        "smtp_url": "smtp://mail.invalid",
-        "mail_sender": "Tintling <hello@tintling.example>",
-        "generation_concurrency": 0,
-        "process_pool_size": 2,
-    }
+    overrides = {}
     for marker in reversed(list(request.node.iter_markers("settings"))):
-        values.update(marker.kwargs)
-    return Settings(**values)
+        overrides.update(marker.kwargs)
+    return build_settings(database_url, tmp_path / "media", **overrides)
 
 
 @pytest.fixture

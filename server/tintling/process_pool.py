@@ -14,7 +14,7 @@ from typing import ParamSpec, TypeVar
 
 import cv2
 
-WORKER_NICENESS = 15
+WORKER_NICENESS = 10
 
 ParametersT = ParamSpec("ParametersT")
 ResultT = TypeVar("ResultT")
