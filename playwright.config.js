@@ -36,7 +36,7 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--enable-unsafe-swiftshader'],
+      args: ['--disable-gpu', '--enable-unsafe-swiftshader'],
     },
   },
   projects: [

@@ -4,9 +4,8 @@ import { Platform } from 'react-native';
 
 const Root = lazy(async () => {
   if (Platform.OS === 'web') {
-    // Skia's modules read the CanvasKit global when they are imported.
-    const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
-    await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+    const { loadCanvasKit } = await import('./browser/loadCanvasKit');
+    await loadCanvasKit();
     return import('./browser/BrowserRoot');
   } else {
     return import('./PhoneRoot');

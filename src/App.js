@@ -1,6 +1,3 @@
-import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -10,10 +7,11 @@ import { useEffect, useState } from 'react';
 import { AppProviders, createAppRuntime } from './AppProviders';
 import { BackgroundTasks } from './BackgroundTasks';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { FONT_ASSETS } from './constants/fontAssets';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootStack } from './navigation/RootStack';
 
-const FONT_SOURCES = { Fredoka_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold, ...Ionicons.font };
+const FONT_SOURCES = { ...FONT_ASSETS, ...Ionicons.font };
 
 SplashScreen.preventAutoHideAsync();
 

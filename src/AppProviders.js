@@ -23,6 +23,8 @@ export function createAppRuntime(services) {
 
 /** Provides `runtime` to `children`, which render once the persisted state is loaded. */
 export function AppProviders({ runtime, children }) {
+  // A cached reply is shown at once and fetched again at each launch.
+  const refreshCachedQueries = () => runtime.queryClient.invalidateQueries({ refetchType: 'none' });
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -30,7 +32,11 @@ export function AppProviders({ runtime, children }) {
           <ServicesContext value={runtime.services}>
             <ApiClientContext value={runtime.apiClient}>
               <StoreProvider store={runtime.store}>
-                <PersistQueryClientProvider client={runtime.queryClient} persistOptions={runtime.queryPersistOptions}>
+                <PersistQueryClientProvider
+                  client={runtime.queryClient}
+                  persistOptions={runtime.queryPersistOptions}
+                  onSuccess={refreshCachedQueries}
+                >
                   <PersistGate persistor={runtime.persistor}>{children}</PersistGate>
                 </PersistQueryClientProvider>
               </StoreProvider>

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { useAccountSync } from './hooks/useAccountSync';
 import { usePendingPhoto } from './hooks/usePendingPhoto';
+import { useTrackingRefresh } from './hooks/usePermissionStatus';
 import { useServices } from './hooks/useServices';
 import { useSubscriptionRefresh } from './hooks/useSubscriptionRefresh';
 import { recoverArtworks } from './store/artworkThunks';
@@ -28,6 +29,7 @@ export function BackgroundTasks() {
   }, [dispatch]);
 
   useSubscriptionRefresh();
+  useTrackingRefresh();
   useAccountSync();
   usePendingPhoto();
   return null;

@@ -9,6 +9,7 @@ const EmptyScreen = () => null;
 
 const ROUTE_NAMES = [
   'Tabs',
+  'ArtworkPicker',
   'Character',
   'CharacterBuilder',
   'Doodle',

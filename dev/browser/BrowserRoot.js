@@ -10,6 +10,7 @@ import { FakeBrowserPhotoPicker } from './FakeBrowserPhotoPicker';
 import { FakeBrowserPrinter } from './FakeBrowserPrinter';
 import { FakeBrowserRecorder } from './FakeBrowserRecorder';
 import { FakeBrowserSharing } from './FakeBrowserSharing';
+import './keepCanvasInSrgb';
 
 async function createBrowserServices() {
   const apiUrl = new URLSearchParams(window.location.search).get('apiUrl') ?? getDevApiUrl(window.location.hostname);

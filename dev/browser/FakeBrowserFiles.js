@@ -24,6 +24,10 @@ export class FakeBrowserFiles extends FakeFiles {
     super.deletePath(path);
   }
 
+  deleteUri(uri) {
+    URL.revokeObjectURL(uri);
+  }
+
   getUri(path) {
     if (!this.objectUrls.has(path)) {
       const blob = new Blob([this.contents.get(path) ?? ''], { type: MEDIA_TYPES[path.split('.').at(-1)] });

@@ -5,6 +5,7 @@ const decoder = new TextDecoder();
 export class FakeFiles {
   constructor(entries = []) {
     this.contents = new Map(entries);
+    this.deletedUris = [];
   }
 
   hasPath(path) {
@@ -26,6 +27,10 @@ export class FakeFiles {
 
   deletePath(path) {
     [path, ...this.listDescendants(path)].forEach((filePath) => this.contents.delete(filePath));
+  }
+
+  deleteUri(uri) {
+    this.deletedUris.push(uri);
   }
 
   getUri(path) {

@@ -21,7 +21,7 @@ export async function openApp(page, { state, isFreshInstall = false } = {}) {
     );
   }
   await page.goto(`/?apiUrl=${API_URL}`);
-  await expect(page.getByRole('button').first()).toBeVisible();
+  await expect(page.getByRole('button').first()).toBeVisible({ timeout: 120_000 });
 }
 
 /** Finds a control on the visible screen. A string `name` must match exactly. */

@@ -7,8 +7,15 @@ const DEVICES = [
   // The default viewport is last, so the test continues in it.
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 ];
-const LAYOUT_DELAY_MS = 600;
+// A resize reaches sheets and canvases through several rounds of measuring, each a frame long.
+const LAYOUT_FRAME_COUNT = 20;
 const OVERVIEW_GAP_PX = 16;
+const sessions = new WeakMap();
+
+/** Runs in the page. */
+async function waitForFrames(frameCount) {
+  for (let frame = 0; frame < frameCount; frame += 1) await new Promise(requestAnimationFrame);
+}
 
 /** Runs in the page. Returns the markup of each visible, focusable element that lacks a role or a label. */
 function findUnlabeledControls() {
@@ -40,12 +47,12 @@ async function writeOverview(name, screenshots) {
  * `screenshots/<name>.png`. Also checks that each control has a role and a label.
  */
 export async function captureScreen(page, name) {
-  const session = await page.context().newCDPSession(page);
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
   const screenshots = [];
   for (const { width, height, insets } of DEVICES) {
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await sessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.evaluate(waitForFrames, LAYOUT_FRAME_COUNT);
     screenshots.push({ width, image: await page.screenshot({ path: `screenshots/${width}x${height}/${name}.png` }) });
   }
   await writeOverview(name, screenshots);

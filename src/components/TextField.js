@@ -22,6 +22,7 @@ export function TextField({ control, name, label, isLabelHidden, maxLength, acce
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const characterCount = countCharacters(value);
+  const isCounterShown = maxLength !== undefined && (inputProps.multiline || characterCount > 0);
 
   function handleBlur() {
     setIsFocused(false);
@@ -46,7 +47,7 @@ export function TextField({ control, name, label, isLabelHidden, maxLength, acce
           {...inputProps}
         />
         <View style={styles.footer}>
-          {maxLength && (
+          {isCounterShown && (
             <AppText variant="caption" color={characterCount > maxLength ? 'accent' : 'textSecondary'}>
               {t('characterCount', { characterCount, maxLength })}
             </AppText>

@@ -15,6 +15,9 @@ const ERROR_ILLUSTRATIONS = {
   image_too_large: 'photos',
   image_too_many_pixels: 'photos',
   image_damaged: 'photos',
+  no_speech: 'speech',
+  recording_interrupted: 'microphone',
+  recording_failed: 'microphone',
   not_found: 'emptySearch',
   unknown: 'error',
 };

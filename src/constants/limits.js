@@ -13,3 +13,5 @@ export const PRO_DAILY_LIMIT = 100;
 /** After this time the Generation screen offers Retry. The generation continues on the server. */
 export const GENERATION_TIMEOUT_MS = 90_000;
 export const GENERATION_RETENTION_DAYS = 30;
+
+export const MAX_RECORDING_DURATION_MS = 20_000;

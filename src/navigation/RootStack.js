@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
+import { ArtworkPickerScreen } from '../screens/ArtworkPickerScreen';
 import { CharacterScreen } from '../screens/CharacterScreen';
 import { CharacterBuilderScreen } from '../screens/CharacterBuilderScreen';
 import { DoodleScreen } from '../screens/DoodleScreen';
@@ -55,6 +56,7 @@ export function RootStack() {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Permission" component={PermissionScreen} />
+        <Stack.Screen name="ArtworkPicker" component={ArtworkPickerScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Group>
     </Stack.Navigator>

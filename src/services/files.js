@@ -33,6 +33,8 @@ export function createFiles() {
     copyFile: (sourcePath, path) => getFile(sourcePath).copy(prepareDestination(path), { overwrite: true }),
     moveFile: (sourcePath, path) => getFile(sourcePath).move(prepareDestination(path), { overwrite: true }),
     importFile: (uri, path) => new File(uri).copy(prepareDestination(path), { overwrite: true }),
+    /** Deletes a file outside the document directory, such as the picker's temporary copy. */
+    deleteUri: (uri) => new File(uri).delete(),
     deletePath: (path) => [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete(),
   };
 }

@@ -1,4 +1,5 @@
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
+import dayjs from 'dayjs';
 
 import { selectOwnerId } from './accountSlice';
 
@@ -33,8 +34,9 @@ export const generationsSlice = createSlice({
       if (generation && !isFinished(generation)) Object.assign(generation, { status, resultKeys, errorCode });
     },
     /** The user picked `artworkId` from `generation`. Drafts, characters and stories respond to this action. */
-    completeGeneration(state, { payload: { generation } }) {
-      adapter.removeOne(state, generation.id);
+    completeGeneration: {
+      prepare: (payload) => ({ payload, meta: { updatedAt: dayjs().toISOString() } }),
+      reducer: (state, { payload: { generation } }) => adapter.removeOne(state, generation.id),
     },
   },
 });

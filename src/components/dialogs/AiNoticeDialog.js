@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Illustration } from '../EmptyState';
@@ -15,9 +16,10 @@ const FACTS = [
 /** Explains what is sent to the image service. Resolves to true when the user agrees. */
 export function AiNoticeDialog({ onResolve }) {
   const { t } = useTranslation('generation');
+  const isCompact = useIsCompactWindow();
   return (
     <>
-      <Illustration name="aiNotice" heightRatio={0.16} />
+      {!isCompact && <Illustration name="aiNotice" heightRatio={0.16} />}
       <AppText variant="subtitle" align="center">
         {t('aiNotice.title')}
       </AppText>

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 
 import { createTitle, promptSchema } from '../../constants/validation';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useStartGeneration } from '../../hooks/useStartGeneration';
 import { selectPromptDraft, updatePromptDraft } from '../../store/promptDraftSlice';
@@ -18,16 +18,14 @@ export function usePromptForm() {
   const { prompt, ...savedOptions } = useSelector(selectPromptDraft);
   const [source, setSource] = useState('text');
   const startGeneration = useStartGeneration();
-  const { control, getValues, handleSubmit, setValue, subscribe } = useForm({ defaultValues: { prompt }, resolver });
+  const { control, getValues, handleSubmit, setValue } = useDraftForm(
+    { defaultValues: { prompt }, resolver },
+    updatePromptDraft,
+  );
 
   // The draft can still hold the sticker layout after a subscription has expired.
   const isLayoutLocked = !useIsPro() && savedOptions.pageLayout === 'sticker';
   const options = isLayoutLocked ? { ...savedOptions, pageLayout: 'square' } : savedOptions;
-
-  useEffect(() => {
-    const savePrompt = ({ values }) => dispatch(updatePromptDraft({ prompt: values.prompt }));
-    return subscribe({ formState: { values: true }, callback: savePrompt });
-  }, [dispatch, subscribe]);
 
   const setPrompt = (text) => setValue('prompt', text, { shouldValidate: true });
 

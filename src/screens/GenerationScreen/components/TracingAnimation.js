@@ -1,7 +1,15 @@
 import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { clamp, Easing, useDerivedValue, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import {
+  clamp,
+  Easing,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { theme } from '../../../constants/theme';
 
@@ -56,13 +64,15 @@ function TracedShape({ path, color, shapeIndex, step }) {
 export function TracingAnimation() {
   const { width, height } = useWindowDimensions();
   const size = Math.round(Math.min(MAX_SIZE, width * 0.68, height * 0.36));
-  const step = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const step = useSharedValue(isMotionReduced ? STEP_COUNT : 0);
 
   useEffect(() => {
+    if (isMotionReduced) return;
     step.set(
       withRepeat(withTiming(STEP_COUNT, { duration: STEP_COUNT * STEP_DURATION_MS, easing: Easing.linear }), -1),
     );
-  }, [step]);
+  }, [isMotionReduced, step]);
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
+import { PhotoComparison } from '../../../components/PhotoComparison';
 import { PressableScale } from '../../../components/PressableScale';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Skeleton } from '../../../components/Skeleton';
 import { useDialog } from '../../../hooks/useDialog';
 import { useGenerationNavigation } from '../useGenerationNavigation';
 import { useVariants } from '../useVariants';
@@ -26,6 +28,12 @@ function getSaveAction(destination) {
   return { labelKey: 'variants.startColoring', icon: 'color-palette' };
 }
 
+function SelectedVariantComparison({ photoPath, variant, aspectRatio }) {
+  const style = [styles.comparison, { aspectRatio, maxWidth: useWindowDimensions().height * 0.42 * aspectRatio }];
+  if (!variant) return <Skeleton style={style} />;
+  return <PhotoComparison photoPath={photoPath} previewPath={variant.previewPath} style={style} />;
+}
+
 /** The variants of a finished generation, with what the user can do with them. */
 export function VariantPicker({ generation }) {
   const { t } = useTranslation('generation');
@@ -36,6 +44,7 @@ export function VariantPicker({ generation }) {
   const { variants, selectedIndex, selectedVariant, setSelectedIndex, isSaving } = state;
   const { request, title } = generation;
   const aspectRatio = ASPECT_RATIOS[request.pageLayout] ?? 1;
+  const isFromPhoto = request.kind === 'photo';
   const saveAction = getSaveAction(generation.destination);
 
   if (state.errorCode) {
@@ -46,7 +55,10 @@ export function VariantPicker({ generation }) {
     setSelectedIndex((await openDialog(VariantDialog, { variants, initialIndex, aspectRatio })) ?? selectedIndex);
   }
 
-  const printVariant = () => navigation.navigate('Export', { variant: { title, pagePath: selectedVariant.pagePath } });
+  const printVariant = () =>
+    navigation.navigate('Export', {
+      variant: { title, pagePath: selectedVariant.pagePath, isColored: request.isColored },
+    });
 
   const headerActions = (
     <View style={styles.actions}>
@@ -89,10 +101,17 @@ export function VariantPicker({ generation }) {
       contentStyle={styles.content}
     >
       <GenerationHeading title={t('variants.title')} prompt={request.prompt} />
+      {isFromPhoto && (
+        <SelectedVariantComparison
+          photoPath={generation.inputImagePath}
+          variant={selectedVariant}
+          aspectRatio={aspectRatio}
+        />
+      )}
       <VariantGrid
         variants={variants}
         aspectRatio={aspectRatio}
-        columnCount={2}
+        columnCount={isFromPhoto ? 4 : 2}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
         onInspect={inspectVariant}
@@ -113,6 +132,7 @@ export function VariantPicker({ generation }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, justifyContent: 'center', gap: 20 },
+  comparison: { width: '100%', alignSelf: 'center' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   footerActions: { flexWrap: 'wrap', justifyContent: 'center', paddingBottom: 4 },
 });

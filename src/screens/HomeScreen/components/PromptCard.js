@@ -90,5 +90,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   placeholder: { flex: 1 },
-  arrow: { padding: 10, borderRadius: theme.radii.pill, backgroundColor: theme.colors.text },
+  arrow: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.text,
+  },
 });

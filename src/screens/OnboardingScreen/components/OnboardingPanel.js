@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PictureFrame } from '../../../components/PictureFrame';
 import { theme } from '../../../constants/theme';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 
 function PanelIllustration({ panel: { key, icon, pictures, swatches }, size }) {
   const { t } = useTranslation('onboarding');
@@ -40,7 +41,7 @@ function PanelIllustration({ panel: { key, icon, pictures, swatches }, size }) {
 export function OnboardingPanel({ panel }) {
   const { t } = useTranslation('onboarding');
   const { width, height } = useWindowDimensions();
-  const illustrationSize = Math.min(width - theme.gutter, height * (height < 700 ? 0.41 : 0.48));
+  const illustrationSize = Math.min(width - theme.gutter, height * (useIsCompactWindow() ? 0.41 : 0.48));
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
       <PanelIllustration panel={panel} size={illustrationSize} />

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+
+/** react-hook-form's `useForm`, which also dispatches `updateDraft(values)` at each change so typed text is never lost. */
+export function useDraftForm(formOptions, updateDraft) {
+  const dispatch = useDispatch();
+  const form = useForm(formOptions);
+  const { subscribe } = form;
+
+  useEffect(() => {
+    const saveValues = ({ values }) => dispatch(updateDraft({ ...values }));
+    return subscribe({ formState: { values: true }, callback: saveValues });
+  }, [dispatch, subscribe, updateDraft]);
+
+  return form;
+}
