@@ -31,7 +31,7 @@ class Editor {
   renderError = null;
   closePromise = null;
 
-  constructor(services, directory, log, { page, history, checkpoint, colorLayer, isCheckpointStored }) {
+  constructor(services, directory, log, { page, history, checkpoint, isCheckpointStored }) {
     const { rasterizer } = services;
     Object.assign(this, { services, rasterizer, directory, log, page, history });
     this.cache = new RasterCache({
@@ -39,7 +39,6 @@ class Editor {
       page,
       history,
       checkpoint,
-      colorLayer,
       writeCheckpoint: (nextCheckpoint) => writeCheckpoint(services, directory, nextCheckpoint),
     });
     if (!isCheckpointStored) this.cache.storeCheckpoint();
@@ -184,7 +183,8 @@ class Editor {
 
   enqueueTask(task) {
     const result = this.queue.then(task);
-    this.queue = Promise.allSettled([result]);
+    // The caller handles a rejection, which must not stop later tasks.
+    this.queue = result.catch(() => {});
     return result;
   }
 
@@ -216,5 +216,12 @@ class Editor {
 export async function openEditor(services, directory, { onProgress } = {}) {
   const log = getOperationLog(services.files, directory);
   const artwork = await restoreArtwork(services, directory, await log.openForAppending(), onProgress);
-  return new Editor(services, directory, log, artwork);
+  const editor = new Editor(services, directory, log, artwork);
+  try {
+    await editor.waitUntilRasterized();
+    return editor;
+  } catch (error) {
+    await editor.close();
+    throw error;
+  }
 }

@@ -102,7 +102,7 @@ describe('history', () => {
   });
 
   test('closing frees every surface and image, opening after opening', async () => {
-    const services = createEngineServices();
+    const services = createEngineServices(createColumnPage([null], 32));
     const memory = trackRasterMemory();
     const byteCounts = [];
 
@@ -122,7 +122,7 @@ describe('history', () => {
 });
 
 describe('any mix of operations, undos, redos and reloads', () => {
-  const page = createColumnPage(new Array(16).fill(null));
+  const page = createColumnPage(new Array(16).fill(null), 32);
 
   function hashPlainReplay(operations) {
     const surface = Skia.Surface.Make(2048, 512);
@@ -138,7 +138,7 @@ describe('any mix of operations, undos, redos and reloads', () => {
     // A late clear would hide the checkpoint's pixels from the comparison.
     if (value < 0.03 && operationCount < 40) return createClearOperation();
     if (value < 0.05) return createAutoColorOperation(new Map([[Math.floor(getRandom() * 16), YELLOW]]));
-    return createRandomOperation(getRandom, page);
+    return createRandomOperation(getRandom, page, { maxPointCount: 8, maxSize: 16 });
   }
 
   test.each([11, 2027, 90210])('gives the picture of a plain replay with seed %i', async (seed) => {

@@ -1,5 +1,5 @@
 import { renderNextCheckpoint } from './checkpoint';
-import { renderOperations, renderUndo } from './colorLayer';
+import { ColorSurface } from './ColorSurface';
 import { CHECKPOINT_INTERVAL } from './constants';
 
 function countCommonPrefix(first, second) {
@@ -10,12 +10,18 @@ function countCommonPrefix(first, second) {
 
 /** Owns an artwork's color layer and checkpoint, and brings them up to date with its history. Calls must not overlap. */
 export class RasterCache {
+  snapshot = null;
+  /** The operations after the checkpoint that `colorLayer` shows. */
+  operations = [];
   checkpointWrite = Promise.resolve();
 
-  constructor({ rasterizer, page, history, checkpoint, colorLayer, writeCheckpoint }) {
-    Object.assign(this, { rasterizer, page, history, checkpoint, colorLayer, writeCheckpoint });
-    /** The operations after the checkpoint that `colorLayer` shows. */
-    this.operations = history.getActiveOperations();
+  constructor({ rasterizer, page, history, checkpoint, writeCheckpoint }) {
+    Object.assign(this, { rasterizer, page, history, checkpoint, writeCheckpoint });
+    this.surface = new ColorSurface(rasterizer, page);
+  }
+
+  get colorLayer() {
+    return this.snapshot ?? this.checkpoint.image;
   }
 
   /** Returns the operations in effect that `colorLayer` does not show yet. */
@@ -26,18 +32,16 @@ export class RasterCache {
 
   /** Makes `colorLayer` show exactly `operations` over the checkpoint. */
   async updateColorLayer(operations) {
-    const { rasterizer, page } = this;
     const keptOperations = operations.slice(0, countCommonPrefix(this.operations, operations));
     const undoneOperations = this.operations.slice(keptOperations.length);
     const addedOperations = operations.slice(keptOperations.length);
 
     if (undoneOperations.length > 0) {
-      const sources = { colorLayer: this.colorLayer, checkpointImage: this.checkpoint.image };
-      const colorLayer = await renderUndo(rasterizer, page, { ...sources, keptOperations, undoneOperations });
-      this.replaceColorLayer(colorLayer, keptOperations);
+      const replay = { checkpointImage: this.checkpoint.image, keptOperations, undoneOperations };
+      this.replaceSnapshot(await this.surface.undoOperations(this.colorLayer, replay), keptOperations);
     }
     if (addedOperations.length > 0) {
-      this.replaceColorLayer(await renderOperations(rasterizer, page, this.colorLayer, addedOperations), operations);
+      this.replaceSnapshot(await this.surface.addOperations(this.colorLayer, addedOperations), operations);
     }
   }
 
@@ -64,15 +68,17 @@ export class RasterCache {
     this.checkpointWrite = this.writeCheckpoint(this.checkpoint);
   }
 
-  replaceColorLayer(colorLayer, operations) {
-    this.colorLayer?.dispose();
-    this.colorLayer = colorLayer;
+  replaceSnapshot(snapshot, operations) {
+    this.snapshot?.dispose();
+    this.snapshot = snapshot;
     this.operations = operations;
   }
 
   async dispose() {
-    this.replaceColorLayer(null, this.history.getActiveOperations());
     await this.checkpointWrite;
+    this.surface.dispose();
+    this.replaceSnapshot(null, this.operations);
     this.checkpoint.image?.dispose();
+    this.checkpoint = { ...this.checkpoint, image: null };
   }
 }

@@ -1,18 +1,16 @@
-import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
+import { BlendMode, Skia } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
 import { COLOR_LAYER_LONG_EDGE_PX, PAPER_COLOR } from './constants';
 import { drawOperation } from './drawOperation';
-import { expandBounds, getUnionBounds, hasIntersection } from './geometry';
-import { getOperationBounds } from './operations';
 import { getRasterSize } from './page';
 import { readPicturePixels, renderImage, runPictureTask, scaleToPage } from './rasterization';
 import { withDisposables } from './skiaObjects';
 
-// A color layer is an immutable, opaque SkImage, or null for white paper. Each function returns a new one, which the
-// caller disposes.
+// A color layer is an immutable, opaque SkImage, or null for white paper.
 
-function copyPixels(canvas, colorLayer) {
+/** Replaces the pixels of `canvas` with those of `colorLayer`. */
+export function copyPixels(canvas, colorLayer) {
   if (!colorLayer) {
     canvas.drawColor(Skia.Color(PAPER_COLOR));
     return;
@@ -24,41 +22,20 @@ function copyPixels(canvas, colorLayer) {
   });
 }
 
-function drawOperations(canvas, page, size, operations) {
+/** Paints `operations` on a canvas of `size` pixels. */
+export function drawOperations(canvas, page, size, operations) {
   canvas.save();
   scaleToPage(canvas, page, size);
   operations.forEach((operation) => drawOperation(canvas, page, operation));
   canvas.restore();
 }
 
-/** Renders `operations` over `colorLayer`. */
+/** Renders `operations` over `colorLayer` to a new color layer, which the caller disposes. */
 export function renderOperations(rasterizer, page, colorLayer, operations) {
   const size = getRasterSize(page, COLOR_LAYER_LONG_EDGE_PX);
   return renderImage(rasterizer, size, (canvas) => {
     copyPixels(canvas, colorLayer);
     drawOperations(canvas, page, size, operations);
-  });
-}
-
-/**
- * Renders `colorLayer` without `undoneOperations`. It replays over `checkpointImage` only those `keptOperations` that
- * reach the undone bounds, unclipped because a clip changes antialiased pixels, and copies the rest from `colorLayer`.
- */
-export function renderUndo(rasterizer, page, { colorLayer, checkpointImage, keptOperations, undoneOperations }) {
-  const size = getRasterSize(page, COLOR_LAYER_LONG_EDGE_PX);
-  const undoneBounds = getUnionBounds(undoneOperations.map((operation) => getOperationBounds(page, operation)));
-  const replayBounds = expandBounds(undoneBounds, 1);
-  const replayedOperations = keptOperations.filter((operation) =>
-    hasIntersection(getOperationBounds(page, operation), replayBounds),
-  );
-  const pixelsPerUnit = COLOR_LAYER_LONG_EDGE_PX / Math.max(page.width, page.height);
-  const undoneRect = Skia.XYWHRect(...undoneBounds.map((value) => Math.round(value * pixelsPerUnit)));
-
-  return renderImage(rasterizer, size, (canvas) => {
-    copyPixels(canvas, checkpointImage);
-    drawOperations(canvas, page, size, replayedOperations);
-    canvas.clipRect(undoneRect, ClipOp.Difference, false);
-    copyPixels(canvas, colorLayer);
   });
 }
 

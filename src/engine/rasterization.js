@@ -6,18 +6,25 @@ import { recordPicture } from './skiaObjects';
 // The JS thread only records pictures. The worklets here play them on the rasterizer's thread, on CPU surfaces, whose
 // images any thread can use.
 
-function createSurfaceWithPicture(picture, width, height) {
+/** A worklet that allocates a CPU surface, which the caller disposes. */
+export function createSurface(width, height) {
   'worklet';
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Cannot allocate a surface of ${width}x${height} px`);
-  surface.getCanvas().drawPicture(picture);
   return surface;
+}
+
+/** A worklet that draws `picture` on `surface` and returns a snapshot, which the caller disposes. */
+export function drawAndSnapshot(picture, surface) {
+  'worklet';
+  surface.getCanvas().drawPicture(picture);
+  return surface.makeImageSnapshot();
 }
 
 function rasterizePicture(picture, width, height) {
   'worklet';
-  const surface = createSurfaceWithPicture(picture, width, height);
-  const image = surface.makeImageSnapshot();
+  const surface = createSurface(width, height);
+  const image = drawAndSnapshot(picture, surface);
   surface.dispose();
   return image;
 }
@@ -25,7 +32,8 @@ function rasterizePicture(picture, width, height) {
 /** A worklet that rasterizes `picture` and returns its RGBA bytes. */
 export function readPicturePixels(picture, width, height) {
   'worklet';
-  const surface = createSurfaceWithPicture(picture, width, height);
+  const surface = createSurface(width, height);
+  surface.getCanvas().drawPicture(picture);
   // SkImage.readPixels would create a GPU context on this thread; SkCanvas.readPixels does not.
   const imageInfo = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
   const pixels = surface.getCanvas().readPixels(0, 0, imageInfo);

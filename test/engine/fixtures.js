@@ -21,17 +21,17 @@ export const LOG_PATH = `${DIRECTORY}/operations.jsonl`;
 export const LEFT_CENTER = { x: 256, y: 128 };
 export const RIGHT_CENTER = { x: 768, y: 128 };
 
-/** Creates a 1024x256 page of equal columns between lines 8 units wide. It is short, which keeps rasters small. */
-export function createColumnPage(suggestedColors) {
+/** Creates a page of equal columns between lines 8 units wide. It is short, which keeps rasters small. */
+export function createColumnPage(suggestedColors, height = 256) {
   const columnWidth = 1024 / suggestedColors.length;
   const regions = suggestedColors.map((suggestedColor, index) => ({
-    path: `M${index * columnWidth} 0h${columnWidth}v256h${-columnWidth}z`,
-    bounds: [index * columnWidth, 0, columnWidth, 256],
-    area: columnWidth * 256,
+    path: `M${index * columnWidth} 0h${columnWidth}v${height}h${-columnWidth}z`,
+    bounds: [index * columnWidth, 0, columnWidth, height],
+    area: columnWidth * height,
     suggestedColor,
   }));
-  const lines = regions.slice(1).map(({ bounds }) => `M${bounds[0] - 4} 0h8v256h-8z`);
-  return { version: 1, width: 1024, height: 256, outlinePath: lines.join(''), regions };
+  const lines = regions.slice(1).map(({ bounds }) => `M${bounds[0] - 4} 0h8v${height}h-8z`);
+  return { version: 1, width: 1024, height, outlinePath: lines.join(''), regions };
 }
 
 export const twoRegionPage = createColumnPage([null, null]);

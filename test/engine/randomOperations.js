@@ -19,8 +19,8 @@ function createRandomPoints(getRandom, page, pointCount) {
   return points;
 }
 
-/** Creates a fill (one time in four) or a stroke of any brush with 1 to 40 points. */
-export function createRandomOperation(getRandom, page) {
+/** Creates a fill (one time in four) or a stroke of any brush. */
+export function createRandomOperation(getRandom, page, { maxPointCount = 40, maxSize = MAX_BRUSH_SIZE } = {}) {
   const color = pickItem(getRandom, DEFAULT_PALETTE.colors);
   const regionIndex = Math.floor(getRandom() * page.regions.length);
   if (getRandom() < 0.25) {
@@ -28,12 +28,12 @@ export function createRandomOperation(getRandom, page) {
     return createFillOperation({ regionIndexes: [regionIndex], color, fillStyle });
   }
   const brushType = pickItem(getRandom, BRUSH_TYPES);
-  const pointCount = Math.ceil(getRandom() * 40);
+  const pointCount = Math.ceil(getRandom() * maxPointCount);
   const hasPressure = brushType === 'pen' && getRandom() < 0.5;
   return createStrokeOperation({
     brushType,
     color,
-    size: Math.ceil(getRandom() * MAX_BRUSH_SIZE),
+    size: Math.ceil(getRandom() * maxSize),
     opacity: pickItem(getRandom, [1, 1, 0.4]),
     regionIndex: getRandom() < 0.3 ? regionIndex : null,
     points: createRandomPoints(getRandom, page, pointCount),

@@ -70,8 +70,11 @@ export async function createArtworkFiles(services, { artworkId, page, isColored 
 /** Resolves with an artwork's colors without the outline: an opaque SkImage of 2048 px that the caller disposes. */
 export async function loadColorLayer(services, artworkId) {
   const logText = await readOperationLog(services, artworkId);
-  const { page, checkpoint, colorLayer } = await restoreArtwork(services, getArtworkDirectory(artworkId), logText);
-  checkpoint.image?.dispose();
-  disposePagePaths(page);
-  return colorLayer ?? renderOperations(services.rasterizer, page, null, []);
+  const { page, history, checkpoint } = await restoreArtwork(services, getArtworkDirectory(artworkId), logText);
+  try {
+    return await renderOperations(services.rasterizer, page, checkpoint.image, history.getActiveOperations());
+  } finally {
+    checkpoint.image?.dispose();
+    disposePagePaths(page);
+  }
 }

@@ -1,12 +1,11 @@
 import { renderNextCheckpoint } from '../checkpoint';
-import { renderOperations } from '../colorLayer';
 import { readCheckpoint } from './checkpointFiles';
 import { parseOperation, scanLog } from './logFormat';
 import { readPageFile } from './pageFile';
 
 /**
- * Rebuilds an artwork from its page, `logText` and its stored checkpoint, if that is valid. It writes nothing. The
- * caller disposes `checkpoint.image` and `colorLayer`, each of which is null while it is blank.
+ * Reads an artwork's page, the history of `logText` and the latest checkpoint that this history allows, which is
+ * rebuilt unless a valid one is stored. It writes nothing. The caller disposes `checkpoint.image`.
  * @param {(fraction: number) => void} [onProgress] Called while a missing checkpoint is rebuilt.
  */
 export async function restoreArtwork(services, directory, logText, onProgress) {
@@ -26,11 +25,7 @@ export async function restoreArtwork(services, directory, logText, onProgress) {
       history.discardOperationsBefore(checkpoint.operationCount);
       onProgress?.(checkpoint.operationCount / history.operationCount);
     }
-    const colorLayer =
-      history.operationCount > 0
-        ? await renderOperations(rasterizer, page, checkpoint.image, history.getActiveOperations())
-        : null;
-    return { page, history, checkpoint, colorLayer, isCheckpointStored };
+    return { page, history, checkpoint, isCheckpointStored };
   } catch (error) {
     checkpoint.image?.dispose();
     throw error;

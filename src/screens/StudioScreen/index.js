@@ -8,9 +8,11 @@ import { getArtworkDirectory } from '../../engine/storage/artworkFiles';
 import { selectArtwork } from '../../store/artworksSlice';
 import { StudioError, StudioLoading } from './components/StudioPlaceholders';
 import { Workspace } from './components/Workspace';
+import { useOpenArtwork } from './useArtworkAutosave';
 
 function ArtworkLoader({ artwork }) {
   const { t } = useTranslation('studio');
+  useOpenArtwork(artwork.id);
   const { editor, error, rebuildProgress, retryOpening } = useEditor(getArtworkDirectory(artwork.id));
 
   if (error) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { useServices } from '../../hooks/useServices';
 import {
@@ -14,16 +14,27 @@ import {
 import { deleteArtworks } from '../../store/artworkThunks';
 
 /**
- * Keeps the artwork's record and thumbnail in step with the editor, which itself logs every change at once. A template
- * that was opened and never changed is deleted on leaving.
+ * Marks the artwork as open, which keeps sync from replacing its files. A template that was opened and never changed
+ * is deleted on leaving.
  */
-export function useArtworkAutosave(editor, id) {
+export function useOpenArtwork(id) {
   const store = useStore();
+  useEffect(() => {
+    store.dispatch(setOpenArtworkId(id));
+    return () => {
+      if (selectArtwork(store.getState(), id)?.isProvisional) store.dispatch(deleteArtworks([id]));
+      store.dispatch(clearOpenArtworkId(id));
+    };
+  }, [store, id]);
+}
+
+/** Keeps the artwork's record and thumbnail in step with the editor, which itself logs every change at once. */
+export function useArtworkAutosave(editor, id) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { crashReports } = useServices();
 
   useEffect(() => {
-    const { dispatch, getState } = store;
     let seenChangeCount = editor.getStatus().changeCount;
     let isSummaryStale = false;
 
@@ -51,19 +62,15 @@ export function useArtworkAutosave(editor, id) {
       }
     }
 
-    dispatch(setOpenArtworkId(id));
     const unsubscribeFromEditor = editor.subscribe(handleEditorChange);
     const unsubscribeFromBlur = navigation.addListener('blur', saveSummary);
     const appStateSubscription = AppState.addEventListener('change', saveSummary);
 
     return () => {
-      handleEditorChange();
       unsubscribeFromEditor();
       unsubscribeFromBlur();
       appStateSubscription.remove();
       saveSummary();
-      if (selectArtwork(getState(), id)?.isProvisional) dispatch(deleteArtworks([id]));
-      dispatch(clearOpenArtworkId(id));
     };
-  }, [editor, id, store, navigation, crashReports]);
+  }, [editor, id, dispatch, navigation, crashReports]);
 }

@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { PressableScale } from '../../../components/PressableScale';
+import { ToolPicker } from '../../../components/ToolPicker';
 import { CHILD_MODE_PALETTE } from '../../../constants/palettes';
 import { theme } from '../../../constants/theme';
 import { useExclusiveCallback } from '../../../hooks/useExclusiveCallback';
@@ -14,7 +15,6 @@ import { useParentalGate } from '../../../hooks/useParentalGate';
 import { selectTool, setChildMode, updateTool } from '../../../store/studioSlice';
 import { useStudioLayout } from '../useStudioLayout';
 import { Swatch } from './Swatch';
-import { ToolPicker } from './ToolPicker';
 import { TopBar } from './TopBar';
 
 const TOOL_NAMES = ['fill', 'crayon'];

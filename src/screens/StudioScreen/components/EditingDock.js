@@ -7,12 +7,12 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { PressableScale } from '../../../components/PressableScale';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { ToolPicker } from '../../../components/ToolPicker';
 import { theme } from '../../../constants/theme';
 import { selectTool, setBrushType, updateTool } from '../../../store/studioSlice';
 import { useStudioLayout } from '../useStudioLayout';
 import { BrushSettings, BrushSizeRow } from './BrushSettings';
 import { PaletteHeader, PaletteRow } from './PaletteRow';
-import { ToolPicker } from './ToolPicker';
 
 const MODE_ICONS = { fill: 'color-fill', brush: 'brush' };
 const BRUSH_TYPES = ['pen', 'marker', 'crayon', 'airbrush', 'eraser'];

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, withSpring } from 'react-native-reanimated';
 
-import { AppText } from '../../../components/AppText';
-import { PressableScale } from '../../../components/PressableScale';
-import { theme } from '../../../constants/theme';
-import { TOOL_DRAWING_SIZE, TOOL_DRAWINGS } from '../toolDrawings';
+import { AppText } from '../AppText';
+import { PressableScale } from '../PressableScale';
+import { theme } from '../../constants/theme';
+import { TOOL_DRAWING_SIZE, TOOL_DRAWINGS } from './toolDrawings';
 
 /** How far an unselected tool is lowered, in the drawing's units. */
 const UNSELECTED_OFFSET = 13;
@@ -16,15 +16,17 @@ const SPRING_CONFIG = theme.spring;
 function ToolDrawing({ name, color, centerX, scale, isSelected }) {
   const offset = useDerivedValue(() => withSpring(isSelected ? 0 : UNSELECTED_OFFSET, SPRING_CONFIG));
   const left = centerX - (scale * TOOL_DRAWING_SIZE.width) / 2;
-  const transform = useDerivedValue(() => [{ translateX: left }, { scale }, { translateY: offset.get() }]);
+  const offsetTransform = useDerivedValue(() => [{ translateY: offset.get() }]);
   return (
-    <Group transform={transform}>
-      {TOOL_DRAWINGS[name].map(({ path, fill = color }) => (
-        <Group key={path}>
-          <Path path={path} color={fill} />
-          <Path path={path} color={theme.colors.text} style="stroke" strokeWidth={2.2} strokeJoin="round" />
-        </Group>
-      ))}
+    <Group transform={[{ translateX: left }, { scale }]}>
+      <Group transform={offsetTransform}>
+        {TOOL_DRAWINGS[name].map(({ path, fill = color }) => (
+          <Group key={path}>
+            <Path path={path} color={fill} />
+            <Path path={path} color={theme.colors.text} style="stroke" strokeWidth={2.2} strokeJoin="round" />
+          </Group>
+        ))}
+      </Group>
     </Group>
   );
 }
