@@ -46,11 +46,11 @@ def resample_contour(contour: Points, spacing_px: float) -> Points:
     """Return evenly spaced points along a closed contour, without repeating the first."""
     distances = measure_arc_lengths(contour)
     point_count = max(MIN_POINT_COUNT, round(distances[-1] / spacing_px))
-    return np.interp(np.arange(point_count) * distances[-1] / point_count, distances, contour)
+    return np.asarray(np.interp(np.arange(point_count) * distances[-1] / point_count, distances, contour))
 
 
 def measure_arc_lengths(points: Points) -> Floats:
-    return np.cumulative_sum(np.abs(np.diff(points)), include_initial=True)
+    return np.concatenate(([0], np.abs(points[1:] - points[:-1]).cumsum()))
 
 
 def shift_points(points: Points, offset: int) -> Points:

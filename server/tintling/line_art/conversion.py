@@ -1,5 +1,7 @@
 """Convert a raster image to a page."""
 
+from collections.abc import Callable
+
 from tintling.line_art.arrays import InkMap, LabelImage, Mask, RgbImage
 from tintling.line_art.colored_ink import extract_colored_ink
 from tintling.line_art.errors import UnusablePageError
@@ -10,7 +12,7 @@ from tintling.line_art.outline import trace_outline
 from tintling.line_art.page import Page
 from tintling.line_art.region_paths import trace_regions
 from tintling.line_art.regions import flood_fill_regions
-from tintling.line_art.usability import check_ink_coverage, check_region_count
+from tintling.line_art.usability import check_ink_coverage, check_is_drawing, check_region_count
 
 __all__ = ["MAX_GAP_WIDTH_PX", "UnusablePageError", "convert_colored_art", "convert_line_art", "convert_line_mask"]
 
@@ -20,14 +22,12 @@ MIN_REGION_COUNT = 2
 
 def convert_line_art(image: RgbImage, color_source: RgbImage | None = None) -> Page:
     """Convert dark lines on light paper. `color_source`, the same picture in color, gives the suggested colors."""
-    ink = extract_ink(resize_to_page(image))
-    return build_page(ink, find_regions(ink), color_source, compute_enlargement(image))
+    return convert_drawing(image, extract_ink, color_source)
 
 
 def convert_colored_art(image: RgbImage) -> Page:
     """Convert flat colors inside black outlines; each region suggests the color that it has in `image`."""
-    ink = extract_colored_ink(resize_to_page(image))
-    return build_page(ink, find_regions(ink), image, compute_enlargement(image))
+    return convert_drawing(image, extract_colored_ink, color_source=image)
 
 
 def convert_line_mask(
@@ -41,6 +41,13 @@ def convert_line_mask(
     ink = smooth_line_mask(line_mask)
     region_labels = find_regions(ink, max_gap_width_px, min_region_count, link_mask)
     return build_page(ink, region_labels, color_source, source_pixel_size=1)
+
+
+def convert_drawing(image: RgbImage, find_ink: Callable[[RgbImage], InkMap], color_source: RgbImage | None) -> Page:
+    page_image = resize_to_page(image)
+    ink = find_ink(page_image)
+    check_is_drawing(page_image, ink > EDGE_LEVEL)
+    return build_page(ink, find_regions(ink), color_source, compute_enlargement(image))
 
 
 def find_regions(

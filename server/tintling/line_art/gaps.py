@@ -10,17 +10,19 @@ from tintling.line_art.arrays import Floats, Indices, Mask, Points
 from tintling.line_art.contours import convert_to_coordinates, convert_to_points
 
 # Turns are measured over several distances, which suit stubs, thin lines and thick lines.
-TURN_OFFSETS_PX = np.array([4, 8, 14])
+TURN_OFFSETS_PX = np.array([4, 8, 14, 24])
+MAX_OFFSET_CONTOUR_FRACTION = 0.3
 DIRECTION_OFFSET_PX = 6
 NEIGHBOR_OFFSETS_PX = np.arange(-4, 5)
-MIN_TIP_TURN_DEG = 45
-MIN_ALIGNMENT = 0.45
-MIN_ONE_SIDED_ALIGNMENT = 0.75
+MIN_TIP_TURN_DEG = 40
+MIN_ALIGNMENT = 0.55
+MIN_ONE_SIDED_ALIGNMENT = 0.8
 # A link runs between the centers of two line pixels, so it is this much longer than the gap, at most.
 LINK_EXCESS_PX = 1.5
 LINK_END_CLEARANCE_PX = 2
 LENGTH_PENALTY_DEG_PER_PX = 4
-MIN_LINK_SCORE_DEG = 70
+MIN_FACING_END_SCORE_DEG = 70
+MIN_LINK_SCORE_DEG = 92
 
 
 @dataclass(frozen=True)
@@ -49,14 +51,17 @@ class LineEdges:
         return self.shift_indices(indices[:, None], NEIGHBOR_OFFSETS_PX)
 
     def measure_turns(self) -> Floats:
-        """Return how many degrees the edge turns around the ink: about 180 at a line's end, and 0 along its side."""
+        """Return how many degrees the edge turns around the ink, in one row for each of TURN_OFFSETS_PX.
+
+        The turn nears 180 at a line's end, and is 0 along its side.
+        """
         indices, offsets = np.arange(len(self.points)), TURN_OFFSETS_PX[:, None]
         incoming = self.points - self.points[self.shift_indices(indices, -offsets)]
         outgoing = self.points[self.shift_indices(indices, offsets)] - self.points
         turns = np.angle(incoming * outgoing.conj(), deg=True)
         # The edge of a line that is one pixel wide reverses exactly, which has no sign.
         turns[turns == -180] = 180
-        return np.asarray(np.mean(turns * (self._contour_lengths > 2 * offsets), axis=0))
+        return np.asarray(turns * (offsets < MAX_OFFSET_CONTOUR_FRACTION * self._contour_lengths))
 
     def measure_alignments(self, indices: Indices, targets: Indices) -> Floats:
         """Return the cosine between the direction in which the ink points and the direction to the target."""
@@ -78,18 +83,20 @@ def find_links(line_mask: Mask, max_gap_width_px: int) -> list[Link]:
     """
     framed_mask = np.pad(line_mask, 1, constant_values=True)
     edges = LineEdges(framed_mask)
-    turns = edges.measure_turns()
-    tips, ends = find_facing_points(edges, find_tips(edges, turns), max_gap_width_px + NEIGHBOR_OFFSETS_PX[-1])
+    turns_by_offset = edges.measure_turns()
+    # The mean peaks at the very end of a line, and the maximum is the same for any line width.
+    sharpness, turns = turns_by_offset.mean(axis=0), turns_by_offset.max(axis=0)
+    tips, ends = find_facing_points(edges, find_tips(edges, sharpness), max_gap_width_px + NEIGHBOR_OFFSETS_PX[-1])
     starts = edges.find_closest_neighbors(tips, ends)
     ends = edges.find_closest_neighbors(ends, starts)
-    opposite_tips = find_sharpest_neighbors(edges, turns, ends)
+    opposite_tips = find_sharpest_neighbors(edges, sharpness, ends)
 
     lengths = np.abs(edges.points[ends] - edges.points[starts])
     alignments = edges.measure_alignments(tips, ends)
     opposite_scores = turns[opposite_tips].clip(0) * edges.measure_alignments(opposite_tips, tips).clip(0)
     scores = turns[tips] * alignments + opposite_scores - LENGTH_PENALTY_DEG_PER_PX * lengths
     # Only two ends that face each other, as at an open corner, link at a wide angle.
-    is_aimed = (alignments >= MIN_ONE_SIDED_ALIGNMENT) | (opposite_scores >= MIN_TIP_TURN_DEG)
+    is_aimed = (alignments >= MIN_ONE_SIDED_ALIGNMENT) | (opposite_scores >= MIN_FACING_END_SCORE_DEG)
     is_short = lengths <= max_gap_width_px + LINK_EXCESS_PX
     candidates = np.flatnonzero(is_aimed & is_short & (scores >= MIN_LINK_SCORE_DEG))
     candidates = candidates[np.argsort(scores[candidates])]
@@ -98,14 +105,14 @@ def find_links(line_mask: Mask, max_gap_width_px: int) -> list[Link]:
     return [Link((int(start.real), int(start.imag)), (int(end.real), int(end.imag))) for start, end in segments]
 
 
-def find_tips(edges: LineEdges, turns: Floats) -> Indices:
-    indices = np.flatnonzero(turns >= MIN_TIP_TURN_DEG)
-    return np.asarray(indices[find_sharpest_neighbors(edges, turns, indices) == indices])
+def find_tips(edges: LineEdges, sharpness: Floats) -> Indices:
+    indices = np.flatnonzero(sharpness >= MIN_TIP_TURN_DEG)
+    return np.asarray(indices[find_sharpest_neighbors(edges, sharpness, indices) == indices])
 
 
-def find_sharpest_neighbors(edges: LineEdges, turns: Floats, indices: Indices) -> Indices:
+def find_sharpest_neighbors(edges: LineEdges, sharpness: Floats, indices: Indices) -> Indices:
     neighbors = edges.list_neighbors(indices)
-    return select_highest(neighbors, turns[neighbors])
+    return select_highest(neighbors, sharpness[neighbors])
 
 
 def find_facing_points(edges: LineEdges, tips: Indices, max_distance_px: float) -> tuple[Indices, Indices]:

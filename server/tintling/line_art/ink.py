@@ -12,7 +12,7 @@ PAPER_DOWNSCALE = 8
 MIN_PAPER_LEVEL = 128
 SHADING_WINDOW_PX = 25
 MIN_SHADING_LEVEL = 0.5
-BLACK_PERCENTILE = 0.5
+BLACK_PERCENTILE = 0.1
 MAX_BLACK_LEVEL = 0.6
 PEAK_WINDOW_PX = 5
 MIN_PEAK_DARKNESS = 0.5
@@ -70,14 +70,17 @@ def apply_closing(gray: GrayImage, window_px: int) -> GrayImage:
 
 def remove_noise(ink: InkMap) -> InkMap:
     """Erase specks and fill pinholes."""
+    contours, _ = cv2.findContours((ink > EDGE_LEVEL).view(np.uint8), cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
+    holes, specks = [], []
+    for contour in contours:
+        # A contour runs through line pixels, clockwise around a hole. Pick's theorem counts the pixels inside it.
+        signed_area = cv2.contourArea(contour, oriented=True)
+        inner_pixel_count = abs(signed_area) - len(contour) / 2 + 1
+        if signed_area > 0 and inner_pixel_count < MIN_HOLE_AREA_PX:
+            holes.append(contour)
+        elif signed_area <= 0 and inner_pixel_count + len(contour) < MIN_SPECK_AREA_PX:
+            specks.append(contour)
     clean_ink = ink.copy()
-    clean_ink[find_small_components(ink > EDGE_LEVEL, MIN_SPECK_AREA_PX, connectivity=8)] = 0
-    clean_ink[find_small_components(clean_ink <= EDGE_LEVEL, MIN_HOLE_AREA_PX, connectivity=4)] = 1
+    cv2.drawContours(clean_ink, holes, -1, 1, cv2.FILLED)
+    cv2.drawContours(clean_ink, specks, -1, 0, cv2.FILLED)
     return clean_ink
-
-
-def find_small_components(mask: Mask, min_area_px: int, connectivity: int) -> Mask:
-    _, labels, stats, _ = cv2.connectedComponentsWithStats(mask.view(np.uint8), connectivity=connectivity)
-    is_small = stats[:, cv2.CC_STAT_AREA] < min_area_px
-    is_small[0] = False
-    return is_small.take(np.asarray(labels, np.int32))

@@ -3,7 +3,7 @@
 from itertools import pairwise
 
 import numpy as np
-from scipy.interpolate import splev, splprep
+from scipy.interpolate import BSpline, splprep
 
 from tintling.line_art.arrays import Floats, InkMap, Points
 from tintling.line_art.contours import (
@@ -60,7 +60,7 @@ def fit_contour(points: Points, tolerance_px: float) -> Points:
 def fit_spline(points: Points, weights: Floats, tolerance_px: float, is_closed: bool) -> Points:
     parameters = measure_arc_lengths(points) + MIN_PARAMETER_STEP * np.arange(len(points))
     # With full_output, a fit that misses the exact residual `s` is returned without a warning.
-    (spline, _), *_ = splprep(
+    ((all_knots, (x, y), _), _), *_ = splprep(
         [points.real, points.imag],
         w=weights,
         u=parameters,
@@ -69,10 +69,9 @@ def fit_spline(points: Points, weights: Floats, tolerance_px: float, is_closed: 
         per=is_closed,
         full_output=True,
     )
-    knots = spline[0][SPLINE_DEGREE:-SPLINE_DEGREE]
-    x, y = splev(knots, spline)
-    slope_x, slope_y = splev(knots, spline, der=1)
-    anchors, tangents = x + 1j * y, slope_x + 1j * slope_y
+    spline = BSpline.construct_fast(all_knots, x + 1j * y, SPLINE_DEGREE)
+    knots = all_knots[SPLINE_DEGREE:-SPLINE_DEGREE]
+    anchors, tangents = spline(knots), spline(knots, nu=1)
     if not is_closed:
         anchors[[0, -1]] = points[[0, -1]]
     handle_lengths = np.diff(knots) / SPLINE_DEGREE

@@ -52,9 +52,9 @@ def merge_small_fragments(fragment_areas: list[int], link_sides: list[set[int]])
         *smaller_roots, largest_root = sorted({groups[label] for label in labels}, key=lambda root: areas[root])
         for root in smaller_roots:
             if areas[root] < MIN_LINKED_REGION_AREA_PX:
-                merged_area = areas[root] + areas[groups[largest_root]]
                 groups.merge(root, largest_root)
-                areas[groups[root]] = merged_area
+                # A group is only as large as its largest fragment, so the slivers of hatching never add up to a region.
+                areas[groups[root]] = areas[largest_root]
     return np.array([groups[label] for label in range(len(areas))])
 
 

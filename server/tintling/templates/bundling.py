@@ -9,9 +9,16 @@ from tintling.templates.conversion import convert_source, describe_page
 
 BUNDLED_SLUGS = (
     "forest-fox",
+    "night-owl",
+    "beach-crab",
     "happy-whale",
+    "hatching-dinosaur",
+    "baby-unicorn",
     "reading-dragon",
     "moon-rocket",
+    "fire-truck",
+    "cozy-snowman",
+    "sunny-daisy",
     "lotus-mandala",
 )
 PAGE_SUFFIX = ".page.json"

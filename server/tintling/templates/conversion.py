@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from typing import Any
 
 import numpy as np
 
@@ -9,6 +10,7 @@ from tintling.line_art.arrays import RgbImage
 from tintling.line_art.conversion import convert_colored_art, convert_line_art
 from tintling.line_art.decoding import decode_image
 from tintling.line_art.page import Page
+from tintling.line_art.usability import MIN_LARGE_REGION_AREA_PX
 from tintling.templates.enums import TemplateDifficulty
 from tintling.templates.previews import render_half_colored_preview
 from tintling.templates.rendering import render_colored_art, render_line_art
@@ -18,7 +20,6 @@ XML_START_PATTERN = re.compile(rb"(\xef\xbb\xbf)?\s*<")
 MIN_COLOR_CHROMA = 24
 MIN_COLORED_FRACTION = 0.02
 COLOR_SAMPLE_STEP_PX = 4
-MIN_LARGE_REGION_AREA_PX = 400
 MIN_MEDIUM_REGION_COUNT = 30
 MAX_MEDIUM_REGION_COUNT = 100
 
@@ -60,6 +61,6 @@ def rate_difficulty(page: Page) -> TemplateDifficulty:
     return TemplateDifficulty.MEDIUM
 
 
-def describe_page(page: Page) -> dict[str, object]:
+def describe_page(page: Page) -> dict[str, Any]:
     """Return the template fields that follow from its page."""
     return {"difficulty": rate_difficulty(page), "width": page.width, "height": page.height}

@@ -10,7 +10,7 @@ from tintling.templates.conversion import TemplateFiles
 TEMPLATES_BUCKET = "templates"
 SOURCE_HASH_LENGTH = 32
 # Increase this when the conversion's output changes, so that seeding converts every source again.
-CONVERSION_VERSION = 0
+CONVERSION_VERSION = 1
 
 
 def hash_source(source_data: bytes) -> str:
