@@ -18,13 +18,17 @@ const createPendingPromise = () => new Promise(() => {});
 let runtime;
 let billing;
 
-beforeEach(async () => {
-  runtime = await createTestRuntime();
-  ({ billing } = runtime.services);
+function acceptReceipts() {
   runtime.server.onPost('/billing/verify').reply(({ data }) => {
     const transaction = JSON.parse(JSON.parse(data).receipt);
     return [200, { isPro: transaction !== null, proExpiresAt: transaction?.expiresAt ?? null }];
   });
+}
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+  ({ billing } = runtime.services);
+  acceptReceipts();
 });
 
 /** Opens the Paywall through the gate of `feature`. Resolves to the list that receives the gate's result. */
@@ -36,6 +40,7 @@ async function openPaywall(feature = 'general') {
   }
   await renderScreens(runtime, { Prompt: FeatureScreen, Paywall: PaywallScreen, Legal: LegalScreen });
   await pressControl('Start');
+  await waitForPendingWork();
   return gateResults;
 }
 
@@ -142,13 +147,24 @@ test('a receipt that the server rejects grants nothing', async () => {
   expect(selectIsPro(runtime.store.getState())).toBe(false);
 });
 
-test('a paid purchase that cannot be verified points to Restore', async () => {
+test('a paid purchase that cannot be verified is not offered again', async () => {
   runtime.server.onPost('/billing/verify').networkError();
   await openPaywall();
 
   await purchaseSelectedPlan();
 
-  expect(screen.getByText(/Tap Restore in a moment/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Subscribe')).toBeNull();
+});
+
+test('a paid purchase can be confirmed once the server answers again', async () => {
+  runtime.server.onPost('/billing/verify').networkError();
+  const gateResults = await openPaywall();
+  await purchaseSelectedPlan();
+  acceptReceipts();
+
+  await pressControl('Confirm my purchase');
+
+  expect(gateResults).toEqual([true]);
 });
 
 test('Restore unlocks an earlier purchase', async () => {

@@ -33,6 +33,7 @@ export function usePaywallState() {
   const [selectedPlanId, selectPlan] = useState(null);
   const [pendingAction, setPendingAction] = useState(null);
   const [failure, setFailure] = useState(null);
+  const [hasUnverifiedPurchase, setHasUnverifiedPurchase] = useState(false);
 
   const plansQuery = useQuery({
     queryKey: ['plans'],
@@ -52,6 +53,7 @@ export function usePaywallState() {
     setPendingAction(actionName);
     const outcome = await action();
     setPendingAction(null);
+    if (outcome === 'unverified') setHasUnverifiedPurchase(true);
 
     if (outcome === 'purchased' || outcome === 'restored') {
       haptics.playSuccess();
@@ -72,6 +74,7 @@ export function usePaywallState() {
     selectedPlan,
     pendingAction,
     failure,
+    hasUnverifiedPurchase,
     selectPlan,
     startPurchase,
     startRestore: () => runStoreAction('restore', restorePurchases),

@@ -24,16 +24,19 @@ export function PaywallFooter({ paywall, onClose }) {
   const { t } = useTranslation('paywall');
   const { status, selectedPlan, pendingAction, failure } = paywall;
   const isPurchasing = pendingAction === 'purchase';
+  const purchaseAction = {
+    label: t(isPurchasing ? 'purchasing' : 'subscribe'),
+    isBusy: isPurchasing,
+    isDisabled: pendingAction === 'restore',
+    onPress: paywall.startPurchase,
+  };
+  // A user who has already paid must not be offered a second purchase.
+  const confirmAction = { label: t('confirmPurchase'), isBusy: pendingAction !== null, onPress: paywall.startRestore };
   const mainActions = {
     offline: { label: t('keepColoring'), onPress: onClose },
     unavailable: { label: t('common:retry'), onPress: paywall.reloadPlans },
     loading: { label: t('subscribe'), isDisabled: true },
-    ready: {
-      label: t(isPurchasing ? 'purchasing' : 'subscribe'),
-      isBusy: isPurchasing,
-      isDisabled: pendingAction === 'restore',
-      onPress: paywall.startPurchase,
-    },
+    ready: paywall.hasUnverifiedPurchase ? confirmAction : purchaseAction,
   };
 
   return (
