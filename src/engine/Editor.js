@@ -1,5 +1,5 @@
 import { readColor } from './colorLayer';
-import { disposePagePaths } from './page';
+import { disposePagePaths, preloadRegionPaths } from './page';
 import { RasterCache } from './RasterCache';
 import { calculateProgress, findUncoloredRegions } from './regionAnalysis';
 import { BLANK_FILL_KEY, reduceRegionFills } from './regionFills';
@@ -218,6 +218,7 @@ export async function openEditor(services, directory, { onProgress } = {}) {
   const artwork = await restoreArtwork(services, directory, await log.openForAppending(), onProgress);
   const editor = new Editor(services, directory, log, artwork);
   try {
+    preloadRegionPaths(editor.page);
     await editor.waitUntilRasterized();
     return editor;
   } catch (error) {

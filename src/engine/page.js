@@ -37,6 +37,11 @@ export function getOutlinePath(page) {
   return getCachedPath(page, 'outline', page.outlinePath);
 }
 
+/** Parses every region's path now, so that no tap has to. */
+export function preloadRegionPaths(page) {
+  page.regions.forEach((_, regionIndex) => getRegionPath(page, regionIndex));
+}
+
 /** Frees the cached paths of `page`. A later use parses them again. */
 export function disposePagePaths(page) {
   pathsByPage.get(page)?.forEach((path) => path.dispose());

@@ -15,6 +15,8 @@ const CRAYON_PASSES = [
 ];
 const CRAYON_ALPHA = 0.8;
 
+const blurFiltersBySize = new Map();
+
 function createStrokePaint(color, width, alpha) {
   const paint = createPaint(color, alpha);
   paint.setStyle(PaintStyle.Stroke);
@@ -47,9 +49,17 @@ function createCrayonPaints({ color, size, opacity }) {
   });
 }
 
-function createAirbrushPaints({ color, size, opacity }, track) {
+/** A mask filter has no `dispose` on a phone, so there is one for each of the 60 sizes, kept for good. */
+function getBlurFilter(size) {
+  if (!blurFiltersBySize.has(size)) {
+    blurFiltersBySize.set(size, Skia.MaskFilter.MakeBlur(BlurStyle.Normal, size * AIRBRUSH.sigmaRatio, true));
+  }
+  return blurFiltersBySize.get(size);
+}
+
+function createAirbrushPaints({ color, size, opacity }) {
   const paint = createStrokePaint(color, size * AIRBRUSH.widthRatio, AIRBRUSH.alpha * opacity);
-  paint.setMaskFilter(track(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, size * AIRBRUSH.sigmaRatio, true)));
+  paint.setMaskFilter(getBlurFilter(size));
   return [paint];
 }
 
@@ -70,6 +80,6 @@ export function drawStroke(canvas, operation) {
     }
     const createPaints = operation.type === 'erase' ? createEraserPaints : PAINT_FACTORIES[operation.brushType];
     const path = track(buildCenterPath(operation.points));
-    createPaints(operation, track).forEach((paint) => canvas.drawPath(path, track(paint)));
+    createPaints(operation).forEach((paint) => canvas.drawPath(path, track(paint)));
   });
 }

@@ -1,5 +1,4 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -50,10 +49,9 @@ export function ChildModeDock({ studio, onOpenPictures }) {
   const dispatch = useDispatch();
   const { hasSideDock, hasWideDock, isShort } = useStudioLayout();
   const { mode, color } = useSelector(selectTool);
-  const [gridWidth, setGridWidth] = useState(0);
   const phoneControlSize = isShort ? 56 : 68;
   const controlSize = hasWideDock ? 88 : phoneControlSize;
-  const swatchSize = Math.floor(gridWidth / (hasSideDock ? 3 : 6)) || undefined;
+  const swatchSize = hasSideDock ? '33%' : '16.5%';
 
   return (
     <>
@@ -82,11 +80,7 @@ export function ChildModeDock({ studio, onOpenPictures }) {
           onPress={onOpenPictures}
         />
       </View>
-      <View
-        role="radiogroup"
-        onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}
-        style={styles.swatchGrid}
-      >
+      <View role="radiogroup" style={styles.swatchGrid}>
         {CHILD_MODE_PALETTE.colors.map((swatchColor) => (
           <Swatch key={swatchColor} color={swatchColor} size={swatchSize} />
         ))}

@@ -21,7 +21,7 @@ export function Swatch({ color, size = SWATCH_SIZE }) {
       label={getColorName(t, color)}
       aria-checked={isSelected}
       onPress={() => dispatch(setColor(color))}
-      style={[styles.ring, { width: size, height: size }, isSelected && styles.selectedRing]}
+      style={[styles.ring, { width: size }, isSelected && styles.selectedRing]}
     >
       <View style={[styles.disc, { backgroundColor: color }]} />
     </PressableScale>
@@ -45,7 +45,7 @@ export function RecentSwatch({ color }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: 2, borderWidth: 3, borderColor: 'transparent', borderRadius: theme.radii.pill },
+  ring: { aspectRatio: 1, padding: 2, borderWidth: 3, borderColor: 'transparent', borderRadius: theme.radii.pill },
   selectedRing: { borderColor: theme.colors.text },
   disc: { flex: 1, borderWidth: 1, borderColor: 'rgba(34, 31, 51, 0.08)', borderRadius: theme.radii.pill },
   recent: { width: 36, height: 36, padding: 5 },
