@@ -9,10 +9,9 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
-from tintling.database import migrate_database
+from tintling.database import CONNECT_TIMEOUT_SECONDS, migrate_database
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/tintling"
-CONNECT_TIMEOUT_SECONDS = 5
 
 
 def get_database_url() -> str:

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from sqlalchemy.exc import OperationalError
 
 from tintling.app import create_api
 from tintling.config import DatabaseSettings, load_settings
@@ -23,7 +24,10 @@ app.command()(bundle_templates)
 @app.command("migrate")
 def apply_migrations() -> None:
     """Bring the database at DATABASE_URL up to date."""
-    migrate_database(load_settings(DatabaseSettings).database_url)
+    try:
+        migrate_database(load_settings(DatabaseSettings).database_url)
+    except OperationalError as error:
+        raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from None
     typer.echo("The database is up to date.")
 
 

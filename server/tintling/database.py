@@ -17,6 +17,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 CONNECTION_POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 10
 DELETION_BATCH_SIZE = 500
 DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
@@ -35,6 +36,7 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         pool_size=CONNECTION_POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         hide_parameters=True,  # Keeps prompts and email addresses out of logged errors.
     )
     try:

@@ -10,6 +10,7 @@ from collections.abc import Callable
 from concurrent.futures import ProcessPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
 from functools import partial
+from multiprocessing import forkserver
 from typing import ParamSpec, TypeVar
 
 import cv2
@@ -59,7 +60,9 @@ class ProcessPool:
     async def _submit_task(self, task: Callable[[], ResultT]) -> ResultT:
         executor = self._executor
         try:
-            return await asyncio.wrap_future(executor.submit(task))
+            # `submit` blocks while it starts a worker.
+            future = await asyncio.to_thread(executor.submit, task)
+            return await asyncio.wrap_future(future)
         except BrokenProcessPool:
             if executor is self._executor:
                 logger.warning("A worker process died; recreating the process pool.")
@@ -67,7 +70,8 @@ class ProcessPool:
             raise
 
     def _create_executor(self) -> ProcessPoolExecutor:
-        # Workers fork from a process that has imported the image libraries once.
+        # Workers fork from a process that imports the image libraries once, ahead of the first task.
         context = multiprocessing.get_context("forkserver")
         context.set_forkserver_preload(["tintling.app"])
+        forkserver.ensure_running()
         return ProcessPoolExecutor(self.size, context, initializer=initialize_worker)

@@ -21,6 +21,7 @@ from tintling import cli
 from tintling.app import create_app
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
+TIMEOUT_SECONDS = 120
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
 
 config = schemathesis.Config.from_dict({"seed": 1, "phases": {"coverage": {"enabled": False}}})
@@ -36,7 +37,7 @@ def mailer():
 def server_client(migrated_database_url, tmp_path_factory, mailer):
     settings = build_settings(migrated_database_url, tmp_path_factory.mktemp("media"))
     app = create_app(settings, mailer=mailer, receipt_verifier=FakeReceiptVerifier())
-    with serve_in_thread(app) as url, httpx.Client(base_url=url, timeout=60) as server_client:
+    with serve_in_thread(app) as url, httpx.Client(base_url=url, timeout=TIMEOUT_SECONDS) as server_client:
         yield server_client
 
 
@@ -71,5 +72,6 @@ def test_check_fails_for_a_stale_openapi_file(tmp_path):
 @hypothesis.settings(max_examples=10, database=None, deadline=None, suppress_health_check=list(hypothesis.HealthCheck))
 def test_generated_request_gets_a_documented_response(case, server_client, account_token):
     token = ADMIN_TOKEN if case.path.startswith("/admin") else account_token
+    headers = {"Authorization": f"Bearer {token}"}
 
-    case.call_and_validate(str(server_client.base_url), headers={"Authorization": f"Bearer {token}"}, checks=CHECKS)
+    case.call_and_validate(str(server_client.base_url), headers=headers, checks=CHECKS, timeout=TIMEOUT_SECONDS)

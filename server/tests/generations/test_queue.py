@@ -4,6 +4,7 @@ from datetime import timedelta
 from sqlmodel import func
 
 from tests.generations.helpers import create_generation, get_outcome, get_remaining_count, list_media_files, update_rows
+from tests.image_service.scripted_service import CIRCLE_PNG, build_images_reply
 from tintling.generations import queue
 from tintling.generations.jobs import fail_overdue_generations
 from tintling.generations.models import Generation
@@ -86,7 +87,8 @@ async def test_generation_fails_after_twenty_minutes(user_client, resources):
     assert await get_outcome(user_client, generation_id) == ("failed", "generation_timeout")
 
 
-async def test_attempt_of_a_deleted_account_leaves_no_files(user_client, worker, settings):
+async def test_attempt_of_a_deleted_account_leaves_no_files(user_client, worker, image_service, settings):
+    image_service.image_replies = [build_images_reply(CIRCLE_PNG), build_images_reply()]
     await create_generation(user_client)
     [generation] = await worker.claim_generations()
     (await user_client.delete("/account")).raise_for_status()
