@@ -125,7 +125,7 @@ test("a story's book has its title and captions", async () => {
 
 test('more than 100 pages are refused until the user accepts the first 100', async () => {
   await openExportScreen(await createExportRuntime({ titles: Array(101).fill('Dragon') }));
-  expect(screen.getByText('A book holds up to 100 pages, and you picked 101.')).toBeOnTheScreen();
+  expect(screen.getByText('You picked 101 pages, and one book holds up to 100 of them.')).toBeOnTheScreen();
 
   await pressControl('Use the first 100');
 

@@ -21,7 +21,10 @@ export function useStickerCutout({ cache }, source) {
   }
 
   const selectRegions = (regionIndexes) => updateHistory([...latestHistory.current, regionIndexes]);
-  const runWithPage = (callback) => cache.runWithArtwork(source, { isColored: false }, ({ page }) => callback(page));
+  const runWithPage = (callback) =>
+    cache
+      .runWithArtwork(source, { isColored: false }, ({ page }) => callback(page))
+      .catch(() => showToast(t('failed.title'), { isError: true }));
 
   async function toggleRegions(page, point, { includesGroup }) {
     const regionIndex = findCutoutRegionIndex(page, point);

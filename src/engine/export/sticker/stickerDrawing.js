@@ -18,9 +18,9 @@ const OUTLINE_MARGIN = 5;
 /** The width of the white border, as a fraction of the subject's long edge. The ratios below are of that width. */
 const BORDER_WIDTH_RATIO = 0.028;
 const BLUR_SIGMA_RATIO = 0.42;
-const CUT_LINE_RATIO = 0.12;
+const CUT_LINE_RATIO = 0.18;
 const PADDING_RATIO = 0.4;
-const CUT_LINE_COLOR = '#B8B4C4';
+const CUT_LINE_COLOR = '#9C98AB';
 
 /** Returns the parts of a sticker, the width of its border and its `bounds` with that border. */
 function measureSticker(page, { segmentation, regionIndexes: chosenIndexes }) {

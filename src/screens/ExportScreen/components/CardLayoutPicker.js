@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
 import { SelectionRing } from '../../../components/SelectionRing';
 import { theme } from '../../../constants/theme';
@@ -17,30 +16,27 @@ function LayoutOption({ renderer, job: { sources, isColored }, cardLayout, isSel
   const job = { output: 'card', sources, isColored, cardLayout, message: t(`card.defaultMessages.${cardLayout}`) };
   const { data: preview } = usePreview(renderer, job, { longEdge: THUMBNAIL_LONG_EDGE_PX });
   return (
-    <PressableScale role="radio" label={name} aria-checked={isSelected} onPress={onPress} style={styles.option}>
-      <View style={styles.tile}>
-        {preview && (
-          <Image source={{ uri: preview.uri }} alt="" contentFit="contain" cachePolicy="none" style={styles.image} />
-        )}
-        {isSelected && <SelectionRing />}
-      </View>
-      <AppText
-        variant="captionBold"
-        color={isSelected ? 'text' : 'textSecondary'}
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {name}
-      </AppText>
+    <PressableScale role="radio" label={name} aria-checked={isSelected} onPress={onPress} style={styles.tile}>
+      {preview && (
+        <Image source={{ uri: preview.uri }} alt="" contentFit="contain" cachePolicy="none" style={styles.image} />
+      )}
+      {isSelected && <SelectionRing />}
     </PressableScale>
   );
 }
 
-/** One thumbnail for each card layout, drawn with the user's picture. */
-export function CardLayoutPicker({ renderer, job, onChange }) {
+/** A column with one thumbnail for each card layout, drawn with the user's picture. */
+export function CardLayoutPicker({ form, renderer, job }) {
+  const { t } = useTranslation('export');
+
+  function selectLayout(cardLayout) {
+    const hasDefaultMessage = job.message === t(`card.defaultMessages.${job.cardLayout}`);
+    if (hasDefaultMessage) form.setValue('message', t(`card.defaultMessages.${cardLayout}`));
+    form.setValue('cardLayout', cardLayout);
+  }
+
   return (
-    <View role="radiogroup" style={styles.row}>
+    <View role="radiogroup" style={styles.column}>
       {Object.keys(CARD_LAYOUTS).map((cardLayout) => (
         <LayoutOption
           key={cardLayout}
@@ -48,7 +44,7 @@ export function CardLayoutPicker({ renderer, job, onChange }) {
           job={job}
           cardLayout={cardLayout}
           isSelected={cardLayout === job.cardLayout}
-          onPress={() => onChange(cardLayout)}
+          onPress={() => selectLayout(cardLayout)}
         />
       ))}
     </View>
@@ -56,8 +52,7 @@ export function CardLayoutPicker({ renderer, job, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: 4, paddingHorizontal: 4, flexDirection: 'row', justifyContent: 'center', gap: 14 },
-  option: { flex: 1, maxWidth: 96, gap: 6 },
-  tile: { aspectRatio: 1, borderRadius: theme.radii.card, backgroundColor: theme.colors.card, ...theme.shadows.card },
-  image: { flex: 1, margin: 7 },
+  column: { flex: 1, gap: 10 },
+  tile: { flex: 1, borderRadius: theme.radii.card, backgroundColor: theme.colors.card },
+  image: { flex: 1, marginHorizontal: '11%', marginVertical: 6 },
 });

@@ -4,33 +4,25 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/TextField';
 import { MAX_CARD_MESSAGE_LENGTH } from '../../../engine/export/constants';
-import { CardLayoutPicker } from './CardLayoutPicker';
 import { OptionHint, PaperRow, SheetSwitch } from './OptionRows';
 
-/** The layout and message of a card, and whether it is sent or printed. */
-export function CardOptions({ form, renderer, job }) {
+/** The message of a card, and whether it is sent or printed. */
+export function CardOptions({ form }) {
   const { t } = useTranslation('export');
-  const { cardLayout, message, isSheet } = form.values;
-
-  function selectLayout(nextLayout) {
-    const hasDefaultMessage = message === t(`card.defaultMessages.${cardLayout}`);
-    if (hasDefaultMessage) form.setValue('message', t(`card.defaultMessages.${nextLayout}`));
-    form.setValue('cardLayout', nextLayout);
-  }
-
   return (
     <>
-      <CardLayoutPicker renderer={renderer} job={job} onChange={selectLayout} />
       <TextField
         control={form.control}
         name="message"
         label={t('card.message')}
         maxLength={MAX_CARD_MESSAGE_LENGTH}
+        placeholder={t('card.messagePlaceholder')}
+        isLabelHidden
         multiline
         inputStyle={styles.message}
       />
       <SheetSwitch form={form} />
-      {isSheet && (
+      {form.values.isSheet && (
         <>
           <OptionHint>{t('card.hint')}</OptionHint>
           <Card>

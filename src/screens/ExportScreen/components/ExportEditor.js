@@ -11,6 +11,7 @@ import { useExportForm } from '../useExportForm';
 import { useExportRenderer } from '../useExportRenderer';
 import { useStickerCutout } from '../useStickerCutout';
 import { BookPages } from './BookPages';
+import { CardLayoutPicker } from './CardLayoutPicker';
 import { CardOptions } from './CardOptions';
 import { ExportFooter } from './ExportFooter';
 import { ExportPreview } from './ExportPreview';
@@ -46,11 +47,12 @@ export function ExportEditor({ sources, story, requestedFormat }) {
         job={job}
         sheetIndex={hasCover ? book.selectedIndex + 1 : Math.max(0, book.selectedIndex)}
         cutout={job.output === 'sticker' ? cutout : null}
+        sidebar={format === 'card' && <CardLayoutPicker form={form} renderer={renderer} job={job} />}
       />
       {isBook && <BookPages book={book} hasCover={hasCover} />}
       {format === 'png' && <PngOptions form={form} job={job} />}
       {format === 'sticker' && <StickerOptions form={form} cutout={cutout} />}
-      {format === 'card' && <CardOptions form={form} renderer={renderer} job={job} />}
+      {format === 'card' && <CardOptions form={form} />}
       {(isBook || format === 'pdfPage') && <PdfOptions form={form} book={book} isBook={isBook} />}
     </Screen>
   );
