@@ -8,7 +8,7 @@ from tintling.line_art.arrays import FloatImage, Mask, Points, RgbImage
 from tintling.line_art.photo.boundaries import ANALYSIS_SCALE, BoundaryTracer
 from tintling.line_art.photo.dark_features import find_dark_features
 from tintling.line_art.photo.face_lines import draw_face_lines
-from tintling.line_art.photo.faces import CHEST_OVAL, FACE_OVAL, HEAD_OVAL, detect_faces, draw_ovals
+from tintling.line_art.photo.faces import CHEST_OVAL, FACE_OVAL, HEAD_OVAL, SKIN_OVAL, detect_faces, draw_ovals
 from tintling.line_art.photo.filters import (
     blur_image,
     dilate_mask,
@@ -57,6 +57,7 @@ class PhotoAnalysis:
     subject: Subject
     face_mask: Mask
     face_lines: Mask
+    skin_mask: Mask
     dark_features: Mask
 
 
@@ -89,6 +90,7 @@ def analyze_photo(image: RgbImage) -> PhotoAnalysis:
         subject=subject,
         face_mask=draw_ovals(faces, [FACE_OVAL], page_shape) & subject.mask,
         face_lines=face_lines & subject.mask,
+        skin_mask=draw_ovals(faces, [SKIN_OVAL], page_shape),
         dark_features=resize_mask(find_dark_features(colors[..., 0]), page_shape),
     )
 

@@ -2,17 +2,15 @@
 
 import numpy as np
 from scipy.ndimage import binary_closing, gaussian_filter1d
-from skimage.morphology import skeletonize
 
 from tintling.line_art.arrays import FloatImage, Floats, LabelImage, Mask, Points
 from tintling.line_art.photo.filters import blur_image
 from tintling.line_art.photo.strokes import (
-    build_pixel_graph,
+    extract_branches,
     join_branches,
     sample_stroke,
     smooth_stroke,
     split_stroke,
-    trace_branches,
 )
 
 ANALYSIS_SCALE = 2
@@ -28,6 +26,7 @@ MAX_SUPPORT = 1.5
 ROUGHNESS_SIGMA_PX = 8
 ROUGHNESS_PENALTY_PER_PX = 0.2
 MAX_ROUGHNESS_PX = 3
+MIN_SEGMENT_SUPPORT = 0.8
 SILHOUETTE_SIGMA_PX = 16
 MIN_SILHOUETTE_SUPPORT = 0.5
 MIN_SILHOUETTE_LENGTH_PX = 90
@@ -42,7 +41,7 @@ def trace_boundaries(labels: LabelImage | Mask) -> list[Points]:
     is_boundary = np.zeros(labels.shape, np.bool_)
     is_boundary[:, :-1] |= labels[:, :-1] != labels[:, 1:]
     is_boundary[:-1] |= labels[:-1] != labels[1:]
-    return trace_branches(build_pixel_graph(skeletonize(is_boundary)))
+    return extract_branches(is_boundary)
 
 
 class BoundaryTracer:
@@ -55,9 +54,13 @@ class BoundaryTracer:
         self._line_mask = line_mask
 
     def trace_segments(self, labels: LabelImage) -> list[tuple[Points, float]]:
-        """Return every boundary in page units, with its mean support."""
+        """Return the supported boundaries in page units, each with its mean support."""
         boundaries = [smooth_stroke(boundary, 2) for boundary in trace_boundaries(labels)]
-        return [(self._place_on_page(boundary), self._measure_support(boundary).mean()) for boundary in boundaries]
+        return [
+            (self._transform_to_page(boundary), support)
+            for boundary in boundaries
+            if (support := self._measure_support(boundary).mean()) > MIN_SEGMENT_SUPPORT
+        ]
 
     def trace_silhouette(self, subject_mask: Mask) -> tuple[list[Points], list[Points]]:
         """Return the subject's whole outline and its supported stretches, in page units."""
@@ -66,7 +69,7 @@ class BoundaryTracer:
             outline = smooth_stroke(boundary, 2)
             support = gaussian_filter1d(self._measure_support(outline), SILHOUETTE_SIGMA_PX)
             is_kept = binary_closing(support > MIN_SILHOUETTE_SUPPORT, np.ones(MAX_SILHOUETTE_GAP_PX), border_value=1)
-            outlines.append(self._place_on_page(outline))
+            outlines.append(self._transform_to_page(outline))
             supported_strokes += split_stroke(outlines[-1], is_kept, MIN_SILHOUETTE_LENGTH_PX)
         return outlines, supported_strokes
 
@@ -78,7 +81,7 @@ class BoundaryTracer:
         roughness = np.minimum(abs(boundary - smooth_stroke(boundary, ROUGHNESS_SIGMA_PX)), MAX_ROUGHNESS_PX)
         return np.asarray(np.minimum(support, MAX_SUPPORT) - ROUGHNESS_PENALTY_PER_PX * roughness)
 
-    def _place_on_page(self, boundary: Points) -> Points:
+    def _transform_to_page(self, boundary: Points) -> Points:
         """Shift `boundary` to its dark side, where flow lines run, so that the two do not double each other."""
         steps = measure_steps(self._lightness, boundary, LIGHTNESS_OFFSET_PX)
         shifted = boundary - DARK_SIDE_OFFSET_PX * np.tanh(steps / DARK_SIDE_STEP) * compute_normals(boundary)

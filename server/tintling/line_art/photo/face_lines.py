@@ -27,7 +27,9 @@ MIN_JAW_FACE_SIZE_PX = 300
 JAW_ANGLES_RADIANS = np.linspace(0.2, np.pi - 0.2, 100)
 JAW_RADII_PER_FACE_SIZE = np.linspace(0.28, 0.75, 60)
 TYPICAL_JAW_WIDTH, TYPICAL_JAW_HEIGHT = 0.46, 0.6
+MOUTH_AREA_WIDTH, MOUTH_AREA_HEIGHT = 0.2, 0.52
 JAW_DISTANCE_PENALTY = 0.7
+JAW_LINE_BONUS = 0.3
 JAW_LINE_WIDTH_PX = 5
 
 
@@ -54,9 +56,10 @@ def draw_face_lines(image: RgbImage, face: Face) -> Mask:
     line_threshold, seed_threshold = np.maximum(quantiles, MIN_RESPONSE)
     lines = select_components(response > line_threshold, response > seed_threshold) & face_mask[window]
 
-    jaws = [trace_jaw(tone, face)] if face.size >= MIN_JAW_FACE_SIZE_PX else []
-    line_mask = draw_strokes(jaws, image.shape, JAW_LINE_WIDTH_PX)
-    line_mask[window] |= remove_small_components(lines, round(min_area_px))
+    line_mask = np.zeros_like(face_mask)
+    line_mask[window] = remove_small_components(lines, round(min_area_px))
+    if face.size >= MIN_JAW_FACE_SIZE_PX:
+        line_mask |= draw_strokes([trace_jaw(tone, line_mask, face)], image.shape, JAW_LINE_WIDTH_PX)
     return line_mask
 
 
@@ -66,7 +69,7 @@ def measure_feature_darkness(tone: FloatImage, width_px: int) -> FloatImage:
     return np.asarray(np.minimum(closed, cv2.blur(tone, (2 * width_px + 1,) * 2)) - tone, np.float32)
 
 
-def trace_jaw(tone: FloatImage, face: Face) -> Points:
+def trace_jaw(tone: FloatImage, line_mask: Mask, face: Face) -> Points:
     """Follow the arc below the face's center along which the tone changes most. A jaw is too soft for a line."""
     offsets = np.outer(np.exp(1j * JAW_ANGLES_RADIANS), JAW_RADII_PER_FACE_SIZE)
     polar_grid = complex(face.x, face.y) + offsets * face.size
@@ -75,6 +78,8 @@ def trace_jaw(tone: FloatImage, face: Face) -> Points:
     polar_shading = blur_image(sample_stroke(shading, polar_grid).astype(np.float32), 1)
     jaw_distances = np.hypot(offsets.real / TYPICAL_JAW_WIDTH, offsets.imag / TYPICAL_JAW_HEIGHT) - 1
     scores = np.sqrt(abs(np.gradient(polar_shading, axis=1))) - JAW_DISTANCE_PENALTY * jaw_distances**2
+    scores += JAW_LINE_BONUS * sample_stroke(blur_image(line_mask, 3), polar_grid)
+    scores[np.hypot(offsets.real / MOUTH_AREA_WIDTH, offsets.imag / MOUTH_AREA_HEIGHT) < 1] = -1
     return smooth_stroke(polar_grid[np.arange(len(scores)), find_best_path(scores)], 3)
 
 

@@ -39,6 +39,7 @@ EYES_OVAL = Oval(offset_y=-0.16, width=0.74, height=0.34)
 FEATURES_OVAL = Oval(offset_y=0.05, width=0.64, height=0.82)
 FACE_OVAL = Oval(offset_y=0.11, width=0.82, height=1.14)
 HEAD_OVAL = Oval(offset_y=-0.08, width=0.85, height=1.3)
+SKIN_OVAL = Oval(offset_y=0.2, width=1.3, height=1.5)
 CHEST_OVAL = Oval(offset_y=1.35, width=1.1, height=1.4)
 
 

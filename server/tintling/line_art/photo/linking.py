@@ -14,7 +14,7 @@ END_TO_END_COST_FACTOR = 0.6
 MIN_SHAPE_AREA_PX = 500
 MIN_OUTER_AREA_PER_SQUARED_GAP = 2.5
 # Higher, because a smile or an eyebrow that ends near the face's outline should not split the face.
-MIN_INNER_AREA_PER_SQUARED_GAP = 14
+MIN_INNER_AREA_PER_SQUARED_GAP = 9
 LINK_WIDTH_PX = 2
 SIDE_OFFSET_PX = 3
 

@@ -20,11 +20,15 @@ DIRECTION_WINDOW_PX = 10
 MAX_JOIN_ANGLE_RADIANS = 0.8
 
 
-def extract_strokes(line_mask: Mask, min_spur_length_px: int = 0) -> list[Points]:
+def extract_strokes(line_mask: Mask, min_spur_length_px: int) -> list[Points]:
     """Return the center lines of `line_mask`. A stroke continues through a junction along the straightest branch."""
+    return join_branches(extract_branches(line_mask, min_spur_length_px))
+
+
+def extract_branches(line_mask: Mask, min_spur_length_px: int = 0) -> list[Points]:
+    """Return the center lines of `line_mask`, cut at every junction."""
     graph = build_pixel_graph(skeletonize(line_mask))
-    branches = [branch for branch in trace_branches(graph) if not is_spur(branch, graph, min_spur_length_px)]
-    return join_branches(branches)
+    return [branch for branch in trace_branches(graph) if not is_spur(branch, graph, min_spur_length_px)]
 
 
 def build_pixel_graph(skeleton: Mask) -> PixelGraph:

@@ -6,7 +6,7 @@ from tintling.line_art.arrays import Mask, RgbImage
 from tintling.line_art.conversion import convert_line_mask
 from tintling.line_art.layout import resize_to_page
 from tintling.line_art.page import Page
-from tintling.line_art.photo.analysis import PhotoAnalysis, Subject, analyze_photo
+from tintling.line_art.photo.analysis import PhotoAnalysis, analyze_photo
 from tintling.line_art.photo.filters import (
     blur_image,
     fill_small_holes,
@@ -16,7 +16,7 @@ from tintling.line_art.photo.filters import (
     select_components,
 )
 from tintling.line_art.photo.linking import find_links
-from tintling.line_art.photo.strokes import draw_strokes, extract_strokes, sample_stroke
+from tintling.line_art.photo.strokes import draw_strokes, extract_branches, sample_stroke
 from tintling.line_art.photo.styles import TRACE_STYLES, TraceStyle
 
 SEED_STRENGTH_RATIO = 1.8
@@ -24,11 +24,14 @@ MIN_SEED_AREA_PX = 15
 BACKGROUND_SUPPORT_MARGIN = 0.25
 MIN_BOUNDARY_AREA_PX = 500
 MIN_BACKGROUND_LINE_AREA_PX = 1000
+MIN_SKIN_LINE_AREA_PX = 4000
 SILHOUETTE_EXTRA_WIDTH_PX = 3
 MAX_LINK_LENGTH_PX = 70
 MIN_SPUR_LENGTH_PX = 10
-MIN_HOLE_AREA_PX = 30
+MIN_HOLE_AREA_PX = 50
 MIN_SPECK_AREA_PX = 40
+EDGE_SIGMA_PX = 1.2
+EDGE_LEVEL = 0.45
 
 
 def trace_photo(image: RgbImage) -> list[Page]:
@@ -50,22 +53,30 @@ def draw_variant(analysis: PhotoAnalysis, style: TraceStyle) -> Mask:
     lines &= ~analysis.face_mask & (subject.mask | has_background)
     outline = subject.silhouette if has_background else subject.outline
     lines |= draw_strokes(outline, lines.shape, style.line_width_px + SILHOUETTE_EXTRA_WIDTH_PX)
-    lines = remove_short_lines(lines | analysis.face_lines, subject, style) | analysis.face_lines
-    lines |= draw_links(lines, style) & ~analysis.face_mask
+    lines = remove_short_lines(lines | analysis.face_lines, analysis, style) | analysis.face_lines
+    if has_background:
+        lines |= draw_links(lines, style) & ~analysis.face_mask
     lines |= analysis.dark_features & subject.mask & ~analysis.face_mask
-    return remove_small_components(fill_small_holes(blur_image(lines, 1.2) > 0.45, MIN_HOLE_AREA_PX), MIN_SPECK_AREA_PX)
+    lines = blur_image(lines, EDGE_SIGMA_PX) > EDGE_LEVEL
+    lines |= fill_small_holes(lines, MIN_HOLE_AREA_PX) & ~analysis.face_mask
+    return remove_small_components(lines, MIN_SPECK_AREA_PX)
 
 
-def remove_short_lines(lines: Mask, subject: Subject, style: TraceStyle) -> Mask:
+def remove_short_lines(lines: Mask, analysis: PhotoAnalysis, style: TraceStyle) -> Mask:
+    """Drop isolated marks, most strictly on skin, where they are highlights."""
     labels = label_components(lines)
-    pixel_weights = np.where(subject.mask[lines], 1 / style.min_line_area_px, 1 / MIN_BACKGROUND_LINE_AREA_PX)
-    return (np.bincount(labels[lines], pixel_weights, minlength=1) >= 1).take(labels)
+    min_areas = np.select(
+        [analysis.skin_mask[lines], analysis.subject.mask[lines]],
+        [MIN_SKIN_LINE_AREA_PX, style.min_line_area_px],
+        MIN_BACKGROUND_LINE_AREA_PX,
+    )
+    return (np.bincount(labels[lines], 1 / min_areas, minlength=1) >= 1).take(labels)
 
 
 def draw_links(lines: Mask, style: TraceStyle) -> Mask:
     """Close the shapes that are almost closed. Half resolution is precise enough to find the gaps."""
     half_lines = resize_mask(lines, (lines.shape[0] // 2, lines.shape[1] // 2))
-    links = find_links(extract_strokes(half_lines, MIN_SPUR_LENGTH_PX // 2), half_lines.shape, MAX_LINK_LENGTH_PX // 2)
+    links = find_links(extract_branches(half_lines, MIN_SPUR_LENGTH_PX // 2), half_lines.shape, MAX_LINK_LENGTH_PX // 2)
     return draw_strokes([2 * link + 0.5 + 0.5j for link in links], lines.shape, style.line_width_px - 1)
 
 

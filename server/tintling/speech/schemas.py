@@ -1,0 +1,5 @@
+from tintling.schemas import ApiModel
+
+
+class TranscriptionResponse(ApiModel):
+    text: str
