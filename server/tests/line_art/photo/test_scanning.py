@@ -77,9 +77,9 @@ def test_filled_shape_becomes_its_outline(fill, stroke):
 
 
 def test_two_colors_that_meet_get_a_line():
-    areas = '<g stroke="none"><path d="M300 300H500V700H300z" fill="#FF8C1A"/><path d="M500 300H720V700H500z" fill="#FFE81A"/></g>'
+    areas = '<path d="M300 300H500V700H300z" fill="#FF8C1A"/><path d="M500 300H720V700H500z" fill="#FFE81A"/>'
 
-    assert_scanned_lines(areas, '<path d="M300 300H720V700H300zM500 300V700"/>')
+    assert_scanned_lines(f'<g stroke="none">{areas}</g>', '<path d="M300 300H720V700H300zM500 300V700"/>')
 
 
 def test_suggested_color_is_the_crayon_without_tint_or_shadow():

@@ -27,7 +27,7 @@ SEED_CONTRAST_RATIO = 1.5
 MIN_SEED_AREA_PX = 10
 
 MAX_SOLID_GRAY = 150
-MAX_SOLID_LUMA = 105
+MAX_SOLID_SATURATION_LEVELS = 60
 MIN_SOLID_RADIUS_PX = 8
 MAX_SOLID_RADIUS_PX = 60
 HOLLOW_OUTLINE_WIDTH_PX = 10
@@ -53,10 +53,12 @@ def extract_drawing_lines(image: RgbImage) -> tuple[Mask, Mask]:
     lightest, darkest = np.maximum.reduce(channels), np.minimum.reduce(channels)
     luma = np.asarray(cv2.cvtColor(smooth_image, cv2.COLOR_RGB2GRAY), np.uint8)
     gray = np.asarray(cv2.addWeighted(lightest, 0.75, luma, 0.25, 0), np.uint8)
-    is_dark = (gray < MAX_SOLID_GRAY) | (luma < MAX_SOLID_LUMA)
-    dark_lines = find_lines(gray) | open_mask(blur_image(is_dark, 3) > 0.5, MIN_SOLID_RADIUS_PX)
+    saturation = blur_image((lightest - darkest).astype(np.float32), 2)
+    is_dark = gray < MAX_SOLID_GRAY
+    is_solid = blur_image(is_dark & (saturation < MAX_SOLID_SATURATION_LEVELS), 3) > 0.5
+    dark_lines = find_lines(gray) | open_mask(is_solid, MIN_SOLID_RADIUS_PX)
 
-    is_colored = blur_image((lightest - darkest).astype(np.float32), 2) > MIN_SATURATION_LEVELS
+    is_colored = saturation > MIN_SATURATION_LEVELS
     colored_areas = find_colored_areas(fill_small_holes(is_colored, MAX_GRAIN_AREA_PX), dark_lines)
     is_near_color = dilate_mask(colored_areas, LINE_FRINGE_PX)
     colored_lines = (find_lines(darkest) | (darkest < MAX_MARKER_LEVEL)) & ~is_near_color

@@ -91,4 +91,4 @@ def find_best_path(scores: Floats) -> Indices:
     columns = [totals[0].argmax()]
     for row_totals in totals[1:]:
         columns.append(columns[-1] - 1 + row_totals[columns[-1] - 1 : columns[-1] + 2].argmax())
-    return np.array(columns) - 1
+    return np.array([column - 1 for column in columns], np.intp)

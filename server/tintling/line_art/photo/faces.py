@@ -49,10 +49,11 @@ def detect_faces(lightness: FloatImage) -> list[Face]:
     boxes = cv2.CascadeClassifier(str(CASCADE_PATH)).detectMultiScale(
         cv2.pyrDown(gray), DETECTION_SCALE_STEP, MIN_DETECTION_COUNT, minSize=(MIN_FACE_SIZE_PX // 2,) * 2
     )
-    return [
+    faces = [
         Face(left + size / 2 - DETECTION_MARGIN_PX, top + size / 2 - DETECTION_MARGIN_PX, size)
         for left, top, size, _ in (2 * np.array(boxes)).tolist()
     ]
+    return [face for face in faces if 0 <= face.x < lightness.shape[1] and 0 <= face.y < lightness.shape[0]]
 
 
 def draw_ovals(faces: list[Face], ovals: list[Oval], shape: tuple[int, ...]) -> Mask:

@@ -27,8 +27,8 @@ def compute_line_response(lightness: FloatImage, sigma_px: float) -> FloatImage:
     xx, xy, yy = (np.asarray(cv2.Sobel(blurred, -1, 2 - order, order, scale=scale), np.float32) for order in range(3))
     curvature = xx * normal_x**2 + 2 * xy * normal_x * normal_y + yy * normal_y**2
 
-    rows, columns = np.indices(lightness.shape, dtype=np.float32, sparse=True)
-    response = curvature.astype(np.float32)
+    rows, columns = np.indices(lightness.shape, dtype=np.float32)
+    response: FloatImage = curvature.copy()
     for offset in FLOW_OFFSETS:
         map_x, map_y = columns - offset * sigma_px * normal_y, rows + offset * sigma_px * normal_x
         samples = cv2.remap(curvature, map_x, map_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)

@@ -44,4 +44,4 @@ def measure_texture(image: FloatImage) -> FloatImage:
     xx, xy, yy = (blur_image(product, TEXTURE_DIRECTION_SIGMA_PX) for product in tensor)
     minor_eigenvalue = np.maximum(xx + yy - np.hypot(xx - yy, 2 * xy), 0) / 2
     levels = cv2.convertScaleAbs(np.sqrt(minor_eigenvalue), alpha=255 / MAX_TEXTURE)
-    return cv2.medianBlur(levels, TEXTURE_WINDOW_PX).astype(np.float32) * np.float32(MAX_TEXTURE / 255)
+    return np.asarray(cv2.medianBlur(levels, TEXTURE_WINDOW_PX), np.float32) * np.float32(MAX_TEXTURE / 255)

@@ -3,6 +3,7 @@
 from collections import defaultdict
 
 import numpy as np
+from scipy.spatial import KDTree
 
 from tintling.line_art.arrays import Indices, Mask, Points
 from tintling.line_art.photo.filters import label_components
@@ -27,13 +28,14 @@ def find_links(strokes: list[Points], shape: tuple[int, ...], max_length_px: int
     shared_points = set(points[point_counts > 1])
     free_ends = [end for stroke in strokes for end in (stroke, stroke[::-1]) if end[0] not in shared_points]
     is_endpoint = np.isin(points, [end[0] for end in free_ends])
-    links = {}
+    point_tree = KDTree(np.column_stack([points.real, points.imag]))
+    links: dict[frozenset[complex], Points] = {}
     for end in free_ends:
-        is_near = abs(points - end[0]) <= max_length_px
+        near_indices = point_tree.query_ball_point([end[0].real, end[0].imag], max_length_px)
         edge_points = project_to_edges(end[0], shape)
         edge_points = edge_points[abs(edge_points - end[0]) <= max_length_px / 2]
-        targets = np.append(points[is_near], edge_points)
-        target = choose_target(end, targets, np.append(is_endpoint[is_near], np.zeros(len(edge_points), np.bool_)))
+        targets = np.append(points[near_indices], edge_points)
+        target = choose_target(end, targets, np.append(is_endpoint[near_indices], np.zeros(len(edge_points), np.bool_)))
         if target is not None:
             links[frozenset((end[0], target))] = np.linspace(end[0], target, int(abs(target - end[0])) + 2)
     return select_enclosing_links(list(links.values()), draw_strokes(strokes, shape, LINK_WIDTH_PX))
@@ -64,29 +66,40 @@ def select_enclosing_links(links: list[Points], line_mask: Mask) -> list[Points]
     side_labels = np.array([sample_stroke(labels, get_side_points(link)) for link in links], int).reshape(-1, 2)
     # A link with a line right beside it spans a hairline gap, and is always kept.
     is_hairline = (side_labels == 0).any(axis=1)
-    while True:
-        gap_lengths: dict[tuple[int, int], int] = defaultdict(int)
-        for link, (first, second) in zip(links, np.sort(side_labels).tolist(), strict=True):
-            if 0 < first < second:
-                gap_lengths[first, second] += len(link)
-        scores = {pair: score_split(areas, pair, gap) for pair, gap in gap_lengths.items()}
-        if min(scores.values(), default=1) >= 1:
-            break
-        first, second = min(scores, key=lambda pair: scores[pair])
-        areas[first] += areas[second]
-        side_labels[side_labels == second] = first
+    side_labels = merge_weak_splits(side_labels, [len(link) for link in links], areas.tolist())
     is_kept = is_hairline | (side_labels[:, 0] != side_labels[:, 1])
     return [links[index] for index in np.flatnonzero(is_kept)]
+
+
+def merge_weak_splits(side_labels: Indices, link_lengths: list[int], areas: list[int]) -> Indices:
+    """Give an area that is no shape of its own its neighbor's label, the weakest first. Label 0 is the lines."""
+    side_labels, areas = side_labels.copy(), [0, *areas[1:]]
+    while weak_splits := find_weak_splits(side_labels, link_lengths, areas):
+        changed_labels: set[int] = set()
+        for smaller, larger in weak_splits:
+            if smaller not in changed_labels and areas[larger] > 0:
+                changed_labels.update((smaller, larger))
+                areas[larger], areas[smaller] = areas[larger] + areas[smaller], 0
+                side_labels[side_labels == smaller] = larger
+    return side_labels
+
+
+def find_weak_splits(side_labels: Indices, link_lengths: list[int], areas: list[int]) -> list[tuple[int, int]]:
+    """Return the smaller and the larger label of each pair whose smaller area is too small for their gap."""
+    gap_lengths: dict[tuple[int, int], int] = defaultdict(int)
+    for labels, length in zip(side_labels.tolist(), link_lengths, strict=True):
+        smaller, larger = sorted(labels, key=lambda label: (areas[label], label))
+        if smaller not in (0, larger):
+            gap_lengths[smaller, larger] += length
+    outer_area = max(areas)
+    scores = {}
+    for (smaller, larger), gap_length in gap_lengths.items():
+        area_ratio = MIN_OUTER_AREA_PER_SQUARED_GAP if areas[larger] == outer_area else MIN_INNER_AREA_PER_SQUARED_GAP
+        scores[smaller, larger] = areas[smaller] / max(MIN_SHAPE_AREA_PX, area_ratio * gap_length**2)
+    return sorted((pair for pair in scores if scores[pair] < 1), key=lambda pair: scores[pair])
 
 
 def get_side_points(link: Points) -> Points:
     """Return one point on each side of the middle of `link`."""
     offset = 1j * SIDE_OFFSET_PX * compute_start_direction(link)
     return np.array([link.mean() + offset, link.mean() - offset])
-
-
-def score_split(areas: Indices, labels: tuple[int, int], gap_length_px: int) -> float:
-    """Return 1 or more if both `labels` read as shapes of their own with a gap of `gap_length_px` between them."""
-    smaller_area, larger_area = sorted(areas[list(labels)])
-    area_ratio = MIN_OUTER_AREA_PER_SQUARED_GAP if larger_area == areas[1:].max() else MIN_INNER_AREA_PER_SQUARED_GAP
-    return float(smaller_area / max(MIN_SHAPE_AREA_PX, area_ratio * gap_length_px**2))

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 import numpy as np
 
 from tintling.line_art.arrays import Mask, Points, RgbImage
-from tintling.line_art.conversion import convert_line_mask
 from tintling.line_art.layout import resize_to_page
 from tintling.line_art.page import Page
 from tintling.line_art.photo.drawing_lines import extract_drawing_lines
@@ -20,6 +19,7 @@ from tintling.line_art.photo.strokes import (
     sample_stroke,
     smooth_stroke,
 )
+from tintling.line_art.photo.variants import convert_variants
 
 MAX_GAP_WIDTH_PX = 60
 MAX_SHORT_LINK_LENGTH_PX = 36
@@ -50,17 +50,16 @@ def scan_drawing(image: RgbImage) -> list[Page]:
     closed_strokes = join_branches(strokes + select_visible_links(links, strokes))
     solids = find_solids(lines, strokes, line_width_px)
     even_lines, bold_lines, fine_lines = (
-        solids
-        | draw_strokes([smooth_stroke(stroke, pen.sigma_px) for stroke in closed_strokes], lines.shape, pen.width_px)
-        for pen in (EVEN_PEN, BOLD_PEN, FINE_PEN)
+        solids | redraw_strokes(closed_strokes, lines.shape, pen) for pen in (EVEN_PEN, BOLD_PEN, FINE_PEN)
     )
     link_mask = draw_strokes([extend_link(link) for link in links], lines.shape, LINK_WIDTH_PX)
     # A drawing with no colored area suggests no colors, so that automatic coloring does not paint it white.
     color_source = drawing if colored_areas.any() else None
-    return [
-        convert_line_mask(line_mask, color_source, min_region_count=1, link_mask=link_mask)
-        for line_mask in (even_lines, lines, bold_lines, fine_lines)
-    ]
+    return convert_variants([even_lines, lines, bold_lines, fine_lines], color_source, link_mask)
+
+
+def redraw_strokes(strokes: list[Points], shape: tuple[int, ...], pen: Pen) -> Mask:
+    return draw_strokes([smooth_stroke(stroke, pen.sigma_px) for stroke in strokes], shape, pen.width_px)
 
 
 def select_visible_links(links: list[Points], strokes: list[Points]) -> list[Points]:

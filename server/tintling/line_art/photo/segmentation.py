@@ -33,7 +33,8 @@ class Segmentation:
         detail = DETAIL_SHARE * (colors - smooth_colors) * LAB_WEIGHTS
         fine_contrast = compute_edge_contrast(weighted_colors + detail, FINE_SIGMA_PX)
         contrast = fine_contrast + COARSE_WEIGHT * compute_edge_contrast(weighted_colors, COARSE_SIGMA_PX)
-        self.edge_strength: FloatImage = contrast / (contrast + HALF_CONTRAST + HALF_CONTRAST_PER_TEXTURE * texture)
+        half_contrast = HALF_CONTRAST + HALF_CONTRAST_PER_TEXTURE * texture
+        self.edge_strength = np.asarray(contrast / (contrast + half_contrast), np.float32)
         self.features: FloatImage = np.dstack([weighted_colors, TEXTURE_WEIGHT * np.sqrt(texture)])
 
         self._basins: LabelImage = watershed(np.maximum(blur_image(fine_contrast, 1), FLAT_CONTRAST))

@@ -24,7 +24,7 @@ def compute_center_weights(shape: tuple[int, ...], sigma: float = CENTER_SIGMA) 
 def normalize_colors(image: RgbImage) -> FloatImage:
     """Return CIELAB with equalized lightness from 0 to 1, and chroma on a like scale that shade does not weaken."""
     lab = np.asarray(cv2.cvtColor(image.astype(np.float32) / 255, cv2.COLOR_RGB2Lab), np.float32)
-    lightness = lab[..., 0] / 100
+    lightness = lab[..., 0] / np.float32(100)
     lab[..., 1:] *= (CHROMA_SCALE / np.sqrt(lightness + CHROMA_LIGHTNESS_OFFSET))[..., None]
     lab[..., 0] = equalize_lightness(lightness)
     return lab

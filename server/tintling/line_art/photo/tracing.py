@@ -3,7 +3,6 @@
 import numpy as np
 
 from tintling.line_art.arrays import Mask, RgbImage
-from tintling.line_art.conversion import convert_line_mask
 from tintling.line_art.layout import resize_to_page
 from tintling.line_art.page import Page
 from tintling.line_art.photo.analysis import PhotoAnalysis, analyze_photo
@@ -18,6 +17,7 @@ from tintling.line_art.photo.filters import (
 from tintling.line_art.photo.linking import find_links
 from tintling.line_art.photo.strokes import draw_strokes, extract_branches, sample_stroke
 from tintling.line_art.photo.styles import TRACE_STYLES, TraceStyle
+from tintling.line_art.photo.variants import convert_variants
 
 SEED_STRENGTH_RATIO = 1.8
 MIN_SEED_AREA_PX = 15
@@ -37,7 +37,7 @@ EDGE_LEVEL = 0.45
 def trace_photo(image: RgbImage) -> list[Page]:
     """Return four pages, the best default first, whose regions suggest the photo's colors."""
     page_image = resize_to_page(image)
-    return [convert_line_mask(line_mask, page_image, min_region_count=1) for line_mask in trace_line_masks(page_image)]
+    return convert_variants(trace_line_masks(page_image), page_image)
 
 
 def trace_line_masks(image: RgbImage) -> list[Mask]:
