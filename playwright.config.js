@@ -6,7 +6,6 @@ const { API_URL, PREVIEW_URL } = require('./e2e/support/urls');
 const apiServer = {
   command: `poetry -C server run python -m dev --port ${new URL(API_URL).port} --temporary`,
   url: `${API_URL}/health`,
-  reuseExistingServer: Boolean(process.env.API_URL),
   gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
   timeout: 300_000,
 };
@@ -15,7 +14,6 @@ const previewServer = {
   command: `npm run build:preview && expo serve dev --port ${new URL(PREVIEW_URL).port}`,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   url: PREVIEW_URL,
-  reuseExistingServer: Boolean(process.env.PREVIEW_URL),
   timeout: 600_000,
 };
 
@@ -26,7 +24,7 @@ module.exports = defineConfig({
   expect: { timeout: 45_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  webServer: [apiServer, previewServer],
+  webServer: [!process.env.API_URL && apiServer, !process.env.PREVIEW_URL && previewServer].filter(Boolean),
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+const MIN_FREE_SPACE_BYTES = 1024 * 1024;
+
 const getFile = (path) => new File(Paths.document, path);
 const getDirectory = (path) => new Directory(Paths.document, path);
 
@@ -7,6 +9,12 @@ function prepareDestination(path) {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function appendText(path, text) {
+  // On iOS, appending to a full disk raises a native exception that JavaScript cannot catch.
+  if (Paths.availableDiskSpace < text.length + MIN_FREE_SPACE_BYTES) throw new Error(`No space to append to ${path}`);
+  prepareDestination(path).write(text, { append: true });
 }
 
 /**
@@ -29,7 +37,7 @@ export function createFiles() {
     readText: (path) => getFile(path).text(),
     readBytes: (path) => getFile(path).bytes(),
     writeFile: (path, content) => prepareDestination(path).write(content),
-    appendText: (path, text) => prepareDestination(path).write(text, { append: true }),
+    appendText,
     copyFile: (sourcePath, path) => getFile(sourcePath).copy(prepareDestination(path), { overwrite: true }),
     moveFile: (sourcePath, path) => getFile(sourcePath).move(prepareDestination(path), { overwrite: true }),
     importFile: (uri, path) => new File(uri).copy(prepareDestination(path), { overwrite: true }),

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { Platform } from 'react-native';
 import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { accountSlice } from './accountSlice';
 import { artworksSlice } from './artworksSlice';
 import { charactersSlice } from './charactersSlice';
+import { chunkedStorage } from './chunkedStorage';
 import { doodleDraftSlice } from './doodleDraftSlice';
 import { exportsSlice } from './exportsSlice';
 import { generationsSlice } from './generationsSlice';
@@ -21,7 +23,8 @@ import { syncSlice } from './syncSlice';
 const PERSIST_CONFIG = {
   key: 'tintling',
   version: 1,
-  storage: AsyncStorage,
+  // iOS has no row limit, and writes several rows without a transaction.
+  storage: Platform.OS === 'android' ? chunkedStorage : AsyncStorage,
   stateReconciler: autoMergeLevel2,
   // With a timeout, a slow read starts the app empty and the next write overwrites the saved state.
   timeout: 0,

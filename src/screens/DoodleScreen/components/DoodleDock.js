@@ -14,7 +14,7 @@ import { UsageLabel } from '../../../components/UsageLabel';
 import { MAX_PROMPT_LENGTH } from '../../../constants/limits';
 import { theme } from '../../../constants/theme';
 import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
-import { ToolPicker } from '../../StudioScreen/components/ToolPicker';
+import { ToolPicker } from '../../../components/ToolPicker';
 
 const TOOL_NAMES = ['pen', 'eraser'];
 
