@@ -59,6 +59,7 @@ def create_api() -> FastAPI:
         version=version("tintling"),
         lifespan=run_lifespan,
         redoc_url=None,
+        separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused; `code` names the cause."},

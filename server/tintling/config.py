@@ -4,7 +4,7 @@ import os
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import Field, IPvAnyNetwork, SecretStr, ValidationError, ValidationInfo, field_validator
+from pydantic import DirectoryPath, Field, IPvAnyNetwork, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -44,7 +44,7 @@ class Settings(StorageSettings):
     smtp_url: str = Field(pattern=r"^smtps?://", repr=False)
     mail_sender: str
 
-    speech_model_directory: Path | None = None
+    speech_model_directory: DirectoryPath | None = None
 
     daily_free_attempt_limit: int = Field(default=1000, ge=0)
     generation_concurrency: int = Field(default=32, ge=0)
