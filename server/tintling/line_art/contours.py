@@ -1,15 +1,14 @@
 """Find sub-pixel contours and restore the corners that rasterization rounded."""
 
-import contourpy
+import cv2
 import numpy as np
 from numpy.typing import ArrayLike
 
-from tintling.line_art.arrays import FloatImage, Floats, Indices, Points
+from tintling.line_art.arrays import Floats, Indices, InkMap, Points
 
 MIN_POINT_COUNT = 8
-BORDER_VALUE = -1e6
-# Two samples of padding come before the first pixel, whose center is at 0.5.
-PADDED_ORIGIN = -1.5
+# One pixel of padding comes before the first pixel, whose center is at 0.5.
+PADDED_ORIGIN = -0.5 - 0.5j
 MIN_CORNER_ANGLE_RAD = np.radians(32)
 MIN_TIP_ANGLE_RAD = np.radians(115)
 # On an arc, the turn over twice the distance is twice as large (ratio 0.5); at a corner it is the same (ratio 1).
@@ -22,7 +21,7 @@ MAX_CORNER_SHIFT_PX = 1.5
 
 
 def convert_to_points(coordinates: ArrayLike) -> Points:
-    """Convert (x, y) pairs, as OpenCV and ContourPy return them."""
+    """Convert (x, y) pairs, as OpenCV returns them."""
     return np.asarray(coordinates, np.float64).ravel().view(np.complex128)
 
 
@@ -30,16 +29,25 @@ def convert_to_coordinates(points: Points) -> Floats:
     return np.column_stack([points.real, points.imag])
 
 
-def find_contours(image: FloatImage, level: float) -> list[Points]:
-    """Return the closed curves on which `image` equals `level`. Each ends with its first point."""
-    height, width = image.shape
-    # Two extra samples on each border, a copy and a very low value, close the contours exactly along the border.
-    padded_image = np.pad(np.pad(image, 1, mode="edge"), 1, constant_values=BORDER_VALUE)
-    generator = contourpy.contour_generator(z=padded_image, line_type=contourpy.LineType.Separate)
-    return [
-        convert_to_points((np.asarray(line) + PADDED_ORIGIN).clip(0, [width, height]))
-        for line in generator.lines(level)
-    ]
+def find_contours(ink: InkMap, level: float) -> list[Points]:
+    """Return the closed curves on which `ink` equals `level`, clockwise around ink. Each ends with its first point."""
+    padded_ink = np.pad(ink, 1)
+    chains, _ = cv2.findContours((padded_ink > level).view(np.uint8), cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
+    contours = (locate_edge(convert_to_points(chain), padded_ink, level) for chain in chains if len(chain) > 1)
+    return [np.append(contour, contour[0])[::-1] + PADDED_ORIGIN for contour in contours]
+
+
+def locate_edge(border_pixels: Points, ink: InkMap, level: float) -> Points:
+    """Interpolate where `ink` crosses `level` between each border pixel and the paper pixels beside it."""
+    next_pixels = shift_points(border_pixels, 1)
+    steps = next_pixels - border_pixels
+    ink_pixels = np.column_stack([border_pixels, next_pixels])
+    # A straight step has paper beside both of its pixels; a diagonal step's pixels share one paper neighbor.
+    shared_neighbors = border_pixels + steps * (1 + 1j) / 2
+    paper_pixels = np.where(np.abs(steps[:, None]) > 1, shared_neighbors[:, None], ink_pixels + 1j * steps[:, None])
+    pixels = np.array([ink_pixels.ravel(), paper_pixels.ravel()])
+    ink_levels, paper_levels = ink[pixels.imag.astype(int), pixels.real.astype(int)]
+    return np.asarray(pixels[0] + (pixels[1] - pixels[0]) * (ink_levels - level) / (ink_levels - paper_levels))
 
 
 def resample_contour(contour: Points, spacing_px: float) -> Points:

@@ -65,5 +65,6 @@ def expand_regions(region_labels: LabelImage) -> tuple[LabelImage, FloatImage]:
         is_unlabeled.view(np.uint8), cv2.DIST_L2, cv2.DIST_MASK_5, labelType=cv2.DIST_LABEL_PIXEL
     )
     # OpenCV numbers the labeled pixels from 1 in row order.
-    labels = region_labels[~is_unlabeled].take(np.asarray(nearest_pixel_numbers, np.int32) - 1)
+    labels = region_labels.copy()
+    labels[is_unlabeled] = region_labels[~is_unlabeled][np.asarray(nearest_pixel_numbers, np.int32)[is_unlabeled] - 1]
     return labels, np.asarray(distances, np.float32)

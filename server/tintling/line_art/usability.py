@@ -9,6 +9,7 @@ from tintling.line_art.errors import UnusablePageError
 MIN_INK_FRACTION = 0.0005
 MAX_INK_FRACTION = 0.45
 MIN_LARGE_REGION_AREA_PX = 400
+MAX_REGION_COUNT = 3000
 MIN_PAPER_LEVEL = 200
 MAX_PHOTO_PAPER_FRACTION = 0.6
 MIN_PHOTO_TEXTURE_FRACTION = 0.1
@@ -38,6 +39,9 @@ def check_ink_coverage(line_mask: Mask) -> None:
 
 
 def check_region_count(region_labels: LabelImage, min_region_count: int) -> None:
-    region_count = np.count_nonzero(np.bincount(region_labels.ravel())[1:] >= MIN_LARGE_REGION_AREA_PX)
+    areas = np.bincount(region_labels.ravel())[1:]
+    if len(areas) > MAX_REGION_COUNT:
+        raise UnusablePageError(f"The page has too many regions: {len(areas)}; the limit is {MAX_REGION_COUNT}.")
+    region_count = np.count_nonzero(areas >= MIN_LARGE_REGION_AREA_PX)
     if region_count < min_region_count:
         raise UnusablePageError(f"The page has too few regions: {region_count}; the minimum is {min_region_count}.")
