@@ -10,6 +10,7 @@ import { renderImage, scaleToPage } from '../rasterization';
  * @property {number} width
  * @property {number} height
  * @property {(canvas: import('@shopify/react-native-skia').SkCanvas) => void} draw
+ * @property {import('@shopify/react-native-skia').SkImage} [image] The same picture, opaque and already rasterized.
  */
 
 const JPEG_QUALITY = 88;
@@ -49,11 +50,17 @@ function encodeBase64(image, imageFormat, quality) {
   return image.encodeToBase64(imageFormat, quality);
 }
 
+async function encodeJpegUri(rasterizer, image) {
+  return `data:image/jpeg;base64,${await rasterizer.runTask(encodeBase64, image, ImageFormat.JPEG, JPEG_QUALITY)}`;
+}
+
 /** Rasterizes `drawing` to a JPEG `data:` URI. The paper keeps transparent pixels from turning black. */
 export async function renderJpegUri(rasterizer, drawing, longEdge) {
+  const isRasterized = drawing.image && Math.max(drawing.image.width(), drawing.image.height()) === longEdge;
+  if (isRasterized) return encodeJpegUri(rasterizer, drawing.image);
   const image = await renderOnPaper(rasterizer, drawing, longEdge);
   try {
-    return `data:image/jpeg;base64,${await rasterizer.runTask(encodeBase64, image, ImageFormat.JPEG, JPEG_QUALITY)}`;
+    return await encodeJpegUri(rasterizer, image);
   } finally {
     image.dispose();
   }

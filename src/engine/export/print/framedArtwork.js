@@ -14,7 +14,10 @@ export function createFramedArtwork(artwork, bounds) {
   const color = getInkColor(artwork);
   const draw = (canvas) => drawColorLayer(canvas, page, colorLayer);
   return {
-    raster: colorLayer && { drawing: { width: page.width, height: page.height, draw }, boundsList: [bounds] },
+    raster: colorLayer && {
+      drawing: { width: page.width, height: page.height, draw, image: colorLayer },
+      boundsList: [bounds],
+    },
     outline: { page, bounds, color },
     frame: { pathData: getRectanglePath(bounds), strokeColor: color, strokeWidth: FRAME_WIDTH_PT },
   };
