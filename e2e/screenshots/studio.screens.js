@@ -1,6 +1,6 @@
 import { getControl, openApp, openTemplate, tapControl } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { dragOnPage, pickSwatch, pinchPage, tapPage, waitForCanvas } from '../support/studio';
+import { dragOnPage, pickSwatch, pinchPage, tapPage } from '../support/studio';
 import { test } from '../support/test';
 
 const FILLS = [
@@ -84,6 +84,8 @@ test('studio faults', async ({ page }) => {
   await tapPage(page, [0.04, 0.97]);
   await captureScreen(page, 'studio-storage-full');
 
+  await page.evaluate(() => delete window.tintling.services.files.appendText);
+  await page.getByText(/^Your phone is full/).waitFor({ state: 'detached' });
   await tapControl(page, 'Back');
   await tapControl(page, 'Library', 'tab');
   await page.evaluate(() => {
@@ -96,7 +98,17 @@ test('studio faults', async ({ page }) => {
   await captureScreen(page, 'studio-loading');
   await page.evaluate(() => window.failRead());
   await captureScreen(page, 'studio-open-error');
-  await page.evaluate(() => delete window.tintling.services.files.readText);
+
+  // A long log has no checkpoint yet, and the rasterizer stops after the first step of rebuilding it.
+  await page.evaluate(() => {
+    const { files, rasterizer } = window.tintling.services;
+    files.readText = async (path) => files.getText(path).repeat(path.endsWith('.jsonl') ? 50 : 1);
+    const { runTask } = rasterizer;
+    rasterizer.runTask = (...taskArguments) => {
+      rasterizer.runTask = () => new Promise(() => {});
+      return runTask(...taskArguments);
+    };
+  });
   await tapControl(page, 'Retry');
-  await waitForCanvas(page);
+  await captureScreen(page, 'studio-rebuilding');
 });

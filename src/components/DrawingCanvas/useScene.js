@@ -20,21 +20,22 @@ function createFrameLoop(editor, sharedPicture) {
   let isRunning = false;
   let frameId = null;
   const scene = new Scene(editor, requestFrame);
+  const recordFrame = () => recordPicture((canvas) => scene.drawFrame(canvas, Date.now()));
 
-  function recordFrame() {
+  function showFrame() {
     frameId = null;
-    const picture = recordPicture((canvas) => scene.drawFrame(canvas, Date.now()));
-    scheduleOnUI(swapPicture, sharedPicture, picture);
+    scheduleOnUI(swapPicture, sharedPicture, recordFrame());
   }
 
   function requestFrame() {
-    if (isRunning) frameId ??= requestAnimationFrame(recordFrame);
+    if (isRunning) frameId ??= requestAnimationFrame(showFrame);
   }
 
   function start() {
     isRunning = true;
     const unsubscribe = editor.subscribe(requestFrame);
-    recordFrame();
+    // The empty picture is not disposed, because the mounting canvas may be reading it on this thread.
+    sharedPicture.set(recordFrame());
     return () => {
       isRunning = false;
       unsubscribe();

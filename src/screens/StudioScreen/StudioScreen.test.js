@@ -93,6 +93,16 @@ test('a hex code with spaces and small letters starts a palette that can be save
   });
 });
 
+test('choosing another color of a typed harmony keeps the harmony', async () => {
+  const { select } = await openStudio();
+  await pressControls('Color wheel');
+  await act(async () => fireEvent.changeText(findControl('Hex code'), '#FF0000'));
+
+  await pressControls('Deep blue', 'Use these colors');
+
+  expect([select(selectPalette).colors[0], select(selectTool).color]).toEqual(['#FF0000', '#0000B3']);
+});
+
 test('the count of uncolored regions follows the coloring', async () => {
   await openStudio();
   await pressControls('More tools', "Show what's left");

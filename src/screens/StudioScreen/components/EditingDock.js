@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
@@ -44,10 +44,15 @@ function ClipToRegionSwitch() {
 export function EditingDock({ studio, onOpenColors, onOpenOptions }) {
   const { t } = useTranslation('studio');
   const dispatch = useDispatch();
-  const { hasSideDock, isShort } = useStudioLayout();
+  const { hasSideDock, isNarrow, isShort } = useStudioLayout();
   const tool = useSelector(selectTool);
+  const hasRoomForIcons = useWindowDimensions().fontScale <= 1 || !isNarrow;
   const isBrushMode = tool.mode === 'brush';
-  const modeOptions = Object.entries(MODE_ICONS).map(([value, icon]) => ({ value, icon, label: t(`modes.${value}`) }));
+  const modeOptions = Object.entries(MODE_ICONS).map(([value, icon]) => ({
+    value,
+    icon: hasRoomForIcons ? icon : undefined,
+    label: t(`modes.${value}`),
+  }));
 
   const eyedropperButton = (
     <IconButton

@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 
-/** The messages under the top bar: faults first, then what the active helper is doing. */
+/**
+ * The messages under the top bar. `onResize` gets their height without the eyedropper's hint, because the page must
+ * not move as the user aims at it.
+ */
 export function StatusNotices({ studio, position, onResize }) {
   const { t } = useTranslation('studio');
   const { status, highlightedRegionIndexes } = studio;
   return (
-    <View onLayout={(event) => onResize(event.nativeEvent.layout.height)} style={[styles.container, position]}>
-      <View style={styles.column}>
+    <View style={[styles.container, position]}>
+      <View onLayout={(event) => onResize(event.nativeEvent.layout.height)} style={styles.column}>
         {status.hasUnsavedChanges && <Notice icon="alert-circle" tint="coral" message={t('errors.unsaved')} />}
         {status.renderError && (
           <Notice
@@ -18,7 +21,6 @@ export function StatusNotices({ studio, position, onResize }) {
             action={{ label: t('common:retry'), onPress: studio.retryRasterization }}
           />
         )}
-        {studio.isEyedropperActive && <Notice icon="eyedrop" tint="blue" message={t('eyedropper.hint')} />}
         {highlightedRegionIndexes && (
           <Notice
             icon="search"
@@ -28,6 +30,11 @@ export function StatusNotices({ studio, position, onResize }) {
           />
         )}
       </View>
+      {studio.isEyedropperActive && (
+        <View style={[styles.column, styles.hint]}>
+          <Notice icon="eyedrop" tint="blue" message={t('eyedropper.hint')} />
+        </View>
+      )}
     </View>
   );
 }
@@ -35,4 +42,5 @@ export function StatusNotices({ studio, position, onResize }) {
 const styles = StyleSheet.create({
   container: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
   column: { width: '100%', maxWidth: 480, gap: 6 },
+  hint: { marginTop: 4, pointerEvents: 'none' },
 });
