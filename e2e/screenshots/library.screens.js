@@ -1,8 +1,10 @@
 import { getControl, openTab, tapControl } from '../support/app';
+import { purchasePro } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
 import { waitForVariants } from '../support/generation';
 import { createArtwork, createCharacter, createStory, openLibrary } from '../support/library';
-import { test } from '../support/test';
+import { choosePhoto, createPhotoFile } from '../support/photo';
+import { expect, test } from '../support/test';
 
 function createLibrary() {
   const dragon = createArtwork('reading-dragon', { title: 'Pip', status: 'finished', ageInHours: 3 });
@@ -126,6 +128,9 @@ test('character profile', async ({ page }) => {
   await tapControl(page, 'Shy', 'checkbox');
   await tapControl(page, 'Back');
   await captureScreen(page, 'character-discard');
+  await tapControl(page, 'Discard changes');
+  await tapControl(page, 'Redraw');
+  await captureScreen(page, 'character-redraw');
 });
 
 test('story editor and reader', async ({ page }) => {
@@ -166,8 +171,34 @@ test('story pages from the Library and from a scene', async ({ page }) => {
   await tapControl(page, 'Draw this scene');
   await waitForVariants(page);
   await tapControl(page, 'Close');
-  await getControl(page, 'New scene').scrollIntoViewIfNeeded();
   await captureScreen(page, 'story-pending-scene');
   await tapControl(page, 'Back');
   await captureScreen(page, 'library-pending-generation');
+});
+
+test('a character and a memory from photos', async ({ page }) => {
+  async function convertPhoto() {
+    await tapControl(page, 'Use this photo');
+    await tapControl(page, 'Generate');
+    await waitForVariants(page);
+    await tapControl(page, 'Add to the story');
+  }
+  await openLibrary(page);
+  await tapControl(page, 'Stories', 'radio');
+  for (const name of ['New story', 'Add characters', 'New character']) await tapControl(page, name);
+  await tapControl(page, 'From a photo, Pro', 'radio');
+  await purchasePro(page);
+  for (const name of ['Next', 'Next', 'Next', 'Mochi', 'Add their photo']) await tapControl(page, name);
+  await choosePhoto(page, await createPhotoFile());
+  await convertPhoto();
+
+  await tapControl(page, 'Photo memory');
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapControl(page, 'Choose a photo');
+  await (await fileChooser).setFiles(await createPhotoFile());
+  await convertPhoto();
+  await expect(page.getByText('Starring Mochi')).toBeVisible();
+  await captureScreen(page, 'story-photo-memory');
+  await tapControl(page, 'Add a page');
+  await captureScreen(page, 'story-add-page');
 });

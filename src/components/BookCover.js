@@ -11,12 +11,16 @@ import { StoredImage } from './StoredImage';
 /** A cover's width divided by its height. */
 export const COVER_ASPECT_RATIO = 0.76;
 
+const SHORT_TITLE_LENGTH = 28;
+
 /** A story as a closed book, with its title and first picture. `children` replaces the picture's thumbnail. */
 export function BookCover({ story, width, style, children }) {
   const thumbnailUri = useSelector((state) => selectStoryPages(state, story.id)[0]?.artwork.thumbnailUri);
   const { tint, cover, spine } = getRecordColors(story.id);
   // Every length is a percentage of the width, so that the cover looks the same at any size.
   const unit = width / 100;
+  const isTitleLong = story.title.length > SHORT_TITLE_LENGTH;
+  const fontSize = (isTitleLong ? 8 : 11.5) * unit;
   const corners = { borderRadius: 3 * unit, borderTopRightRadius: 8 * unit, borderBottomRightRadius: 8 * unit };
   const thumbnail = thumbnailUri ? (
     <StoredImage path={thumbnailUri} style={StyleSheet.absoluteFill} />
@@ -32,9 +36,9 @@ export function BookCover({ story, width, style, children }) {
           <View style={styles.title}>
             <AppText
               align="center"
-              numberOfLines={3}
+              numberOfLines={isTitleLong ? 4 : 3}
               allowFontScaling={false}
-              style={{ fontFamily: theme.fonts.heading, fontSize: 11.5 * unit, lineHeight: 13 * unit }}
+              style={{ fontFamily: theme.fonts.heading, fontSize, lineHeight: fontSize * 1.15 }}
             >
               {story.title}
             </AppText>

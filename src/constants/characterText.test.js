@@ -9,7 +9,10 @@ const listSlotAccessories = (slot) => Object.keys(ACCESSORIES).filter((key) => A
 
 test.each([
   [{ species: 'cat', accessories: [], details: '' }, 'A cat.'],
-  [{ species: 'cat', accessories: ['crown', 'bowTie'], details: 'Spotty' }, 'A cat wearing a crown and a bow tie. Spotty'],
+  [
+    { species: 'cat', accessories: ['crown', 'bowTie'], details: 'Spotty' },
+    'A cat wearing a crown and a bow tie. Spotty',
+  ],
   [{ species: 'photo', accessories: ['crown'], details: '' }, 'Wearing a crown.'],
   [{ species: 'custom', accessories: [], details: 'A teapot' }, 'A teapot'],
 ])('the draft %j is described as "%s"', (draft, expectedDescription) => {

@@ -14,7 +14,9 @@ async function renderSheets(artworkIds, isColored) {
   const pixels = readImageBytes(image);
   function getColor([x, y]) {
     const [r, g, b, alpha] = pixels.subarray(4 * (y * image.width() + x));
-    return colord({ r, g, b, a: alpha / 255 }).toHex().toUpperCase();
+    return colord({ r, g, b, a: alpha / 255 })
+      .toHex()
+      .toUpperCase();
   }
   return { size: [image.width(), image.height()], getColor };
 }

@@ -93,7 +93,9 @@ test('deleting a story detaches its pending scene', async () => {
 
 describe('duplicating an artwork', () => {
   test('keeps the colors after the original is deleted', async () => {
-    const original = await dispatch(createArtwork({ page: createColumnPage([RED, RED]), isColored: true, title: 'Fox' }));
+    const original = await dispatch(
+      createArtwork({ page: createColumnPage([RED, RED]), isColored: true, title: 'Fox' }),
+    );
 
     await dispatch(duplicateArtwork(original, 'Fox (2)'));
     dispatch(deleteArtworks([original.id]));
@@ -147,7 +149,10 @@ describe('picking a character sheet', () => {
 
     await pickVariant(destination);
 
-    expect(select(selectStory, destination.storyId)).toMatchObject({ characterIds: [destination.characterId], pages: [] });
+    expect(select(selectStory, destination.storyId)).toMatchObject({
+      characterIds: [destination.characterId],
+      pages: [],
+    });
   });
 });
 

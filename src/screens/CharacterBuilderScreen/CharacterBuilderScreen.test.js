@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestRuntime, createUsage } from '../../../test/createTestRuntime';
 import { grantPro } from '../../../test/grantPro';
 import { enterText, pressControls } from '../../../test/library/controls';
-import { seedCharacter } from '../../../test/library/records';
+import { seedArtwork, seedCharacter } from '../../../test/library/records';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreens } from '../../../test/renderScreens';
 import { selectCharacters } from '../../store/charactersSlice';
@@ -50,6 +50,14 @@ test("the user's own idea needs a description", async () => {
   await pressControls('My own idea', 'Next', 'Next');
 
   expect(screen.getByText('Tell us what they look like.')).toBeOnTheScreen();
+});
+
+test('the missing-description error goes away with the choice of a species', async () => {
+  await renderBuilder();
+
+  await pressControls('My own idea', 'Next', 'Next', 'Back', 'Cat', 'Next');
+
+  expect(screen.queryByText('Tell us what they look like.')).toBeNull();
 });
 
 test('a sixth trait is refused', async () => {
@@ -119,6 +127,15 @@ test('a Pro user takes the character to the photo flow', async () => {
 
   const generation = { request: { kind: 'character' }, destination: { newCharacter: { name: 'Luna' } } };
   expect(getCurrentRoute()).toMatchObject({ name: 'PhotoSource', params: { generation } });
+});
+
+test('Redraw asks for a new sheet of the same character', async () => {
+  const { id: characterId } = seedCharacter(runtime, { sheetArtworkId: seedArtwork(runtime).id });
+  await renderScreens(runtime, { Character: CharacterScreen }, { characterId });
+
+  await pressControls('Redraw', 'From the description');
+
+  expect(select(selectGenerations)).toMatchObject([{ request: { prompt: 'A cat.' }, destination: { characterId } }]);
 });
 
 describe('editing a character', () => {

@@ -45,7 +45,7 @@ export function useBuilderForm(storyId) {
   const navigation = useNavigation();
   const generateSheet = useSheetGeneration();
   const [stepIndex, setStepIndex] = useState(0);
-  const { control, handleSubmit, subscribe, trigger } = useForm({
+  const { clearErrors, control, handleSubmit, subscribe, trigger } = useForm({
     defaultValues: selectCharacterDraft(getState()),
     mode: 'onChange',
     resolver,
@@ -58,7 +58,12 @@ export function useBuilderForm(storyId) {
     return subscribe({ formState: { values: true }, callback: saveDraft });
   }, [dispatch, subscribe]);
 
-  const showPreviousStep = () => (stepIndex > 0 ? setStepIndex(stepIndex - 1) : navigation.goBack());
+  function showPreviousStep() {
+    clearErrors();
+    if (stepIndex > 0) setStepIndex(stepIndex - 1);
+    else navigation.goBack();
+  }
+
   useBackButton(stepIndex > 0, showPreviousStep);
 
   return {

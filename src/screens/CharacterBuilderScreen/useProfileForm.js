@@ -8,7 +8,6 @@ import { useDispatch } from 'react-redux';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { profileSchema } from '../../constants/characters';
 import { useDialog } from '../../hooks/useDialog';
-import { useSheetGeneration } from '../../hooks/useSheetGeneration';
 import { editCharacter } from '../../store/charactersSlice';
 
 const resolver = zodResolver(profileSchema);
@@ -19,9 +18,8 @@ export function useProfileForm({ id, name, traits, description }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const openDialog = useDialog();
-  const generateSheet = useSheetGeneration();
   const [isClosing, setIsClosing] = useState(false);
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { name, traits, description },
     resolver,
   });
@@ -41,23 +39,10 @@ export function useProfileForm({ id, name, traits, description }) {
     if (isClosing) navigation.goBack();
   }, [isClosing, navigation]);
 
-  function saveProfile(profile) {
-    dispatch(editCharacter({ id, changes: profile }));
-    reset(profile);
-  }
-
-  const createRedrawHandler = (options) =>
-    handleSubmit((profile) => {
-      saveProfile(profile);
-      return generateSheet(profile, { destination: { characterId: id }, ...options });
-    });
-
   return {
     control,
-    redrawSheet: createRedrawHandler({ usesPhoto: false }),
-    redrawFromPhoto: createRedrawHandler({ usesPhoto: true }),
     saveAndClose: handleSubmit((profile) => {
-      saveProfile(profile);
+      dispatch(editCharacter({ id, changes: profile }));
       setIsClosing(true);
     }),
   };

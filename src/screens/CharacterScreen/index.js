@@ -3,18 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { MissingRecord } from '../../components/MissingRecord';
+import { PendingGenerations } from '../../components/PendingGenerations';
+import { ProBadge } from '../../components/ProBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TintBackground } from '../../components/TintBackground';
 import { UsageLabel } from '../../components/UsageLabel';
 import { getRecordColors } from '../../constants/recordColors';
+import { useActionMenu } from '../../hooks/useActionMenu';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useNewStory } from '../../hooks/useNewStory';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useSheetGeneration } from '../../hooks/useSheetGeneration';
 import { selectCharacter, selectCharacterSheet } from '../../store/charactersSlice';
+import { selectGenerations } from '../../store/generationsSlice';
+import { ActionButton } from './components/ActionButton';
 import { CharacterProfile } from './components/CharacterProfile';
 import { CharacterStories } from './components/CharacterStories';
 
@@ -24,12 +29,36 @@ function CharacterDetails({ character, navigation }) {
   const { openRecordMenu } = useRecordActions('character', navigation.goBack);
   const generateSheet = useSheetGeneration();
   const openNewStory = useNewStory();
+  const openActionMenu = useActionMenu();
+  const isPro = useIsPro();
   const { id: characterId, name } = character;
+  const generations = useSelector(selectGenerations).filter(
+    ({ destination }) => destination?.characterId === characterId,
+  );
 
   const colorSheet = () => navigation.navigate('Studio', { artworkId: sheet.id });
   const exportSheet = () => navigation.navigate('Export', { artworkIds: [sheet.id] });
   const editProfile = () => navigation.navigate('CharacterBuilder', { characterId });
   const drawSheet = () => generateSheet(character, { destination: { characterId } });
+  const drawFromPhoto = () => generateSheet(character, { destination: { characterId }, usesPhoto: true });
+  const openRedrawMenu = () =>
+    openActionMenu(t('redraw.title', { name }), [
+      {
+        title: t('redraw.fromDescription'),
+        description: t('redraw.fromDescriptionHint'),
+        icon: 'sparkles',
+        tint: 'violet',
+        onSelect: drawSheet,
+      },
+      {
+        title: t('species.photo'),
+        description: t('redraw.fromPhotoHint'),
+        icon: 'camera',
+        tint: 'blue',
+        accessory: !isPro && <ProBadge />,
+        onSelect: drawFromPhoto,
+      },
+    ]);
 
   const menuButton = (
     <IconButton
@@ -55,10 +84,20 @@ function CharacterDetails({ character, navigation }) {
     >
       <CharacterProfile character={character} onPressPortrait={sheet ? colorSheet : editProfile} />
       <View style={styles.actions}>
-        {sheet && <Chip label={t('profile.color')} icon="color-palette-outline" onPress={colorSheet} />}
-        {sheet && <Chip label={t('profile.share')} icon="share-outline" onPress={exportSheet} />}
-        <Chip label={t('library:actions.edit')} icon="pencil" onPress={editProfile} />
+        {sheet && <ActionButton label={t('profile.color')} icon="color-palette-outline" onPress={colorSheet} />}
+        {sheet && <ActionButton label={t('profile.share')} icon="share-outline" onPress={exportSheet} />}
+        <ActionButton label={t('library:actions.edit')} icon="create-outline" onPress={editProfile} />
+        {sheet ? (
+          <ActionButton label={t('profile.redraw')} icon="sparkles-outline" onPress={openRedrawMenu} />
+        ) : (
+          <ActionButton
+            label={t('profile.photo')}
+            icon={isPro ? 'camera-outline' : 'lock-closed'}
+            onPress={drawFromPhoto}
+          />
+        )}
       </View>
+      <PendingGenerations generations={generations} />
       <CharacterStories character={character} />
     </Screen>
   );
@@ -72,5 +111,5 @@ export function CharacterScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  actions: { flexDirection: 'row', justifyContent: 'center' },
 });

@@ -21,7 +21,7 @@ const SHEETS_PATH = 'character-sheets.png';
 const captionSchema = createTextSchema({
   minLength: MIN_PROMPT_LENGTH,
   maxLength: MAX_CAPTION_LENGTH,
-  tooShortKey: 'common:validation.promptTooShort',
+  tooShortKey: 'stories:scene.required',
 });
 const resolver = zodResolver(z.object({ caption: captionSchema }));
 

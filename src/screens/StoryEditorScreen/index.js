@@ -15,8 +15,9 @@ import { useRecordActions } from '../../hooks/useRecordActions';
 import { selectGenerations } from '../../store/generationsSlice';
 import { selectStory, selectStoryPages } from '../../store/storiesSlice';
 import { PageList } from './components/PageList';
-import { PageSources } from './components/PageSources';
+import { AddPageButton, PageSources } from './components/PageSources';
 import { StorySummary } from './components/StorySummary';
+import { usePageAddedToast } from './usePageAddedToast';
 
 /** Edits a story's title, characters and pages. Every change is saved at once. */
 export function StoryEditorScreen({ navigation, route }) {
@@ -26,14 +27,18 @@ export function StoryEditorScreen({ navigation, route }) {
   const pages = useSelector((state) => selectStoryPages(state, storyId));
   const generations = useSelector(selectGenerations).filter(({ destination }) => destination?.storyId === storyId);
   const { openRecordMenu, renameRecord } = useRecordActions('story', navigation.goBack);
+  usePageAddedToast(pages.length);
   if (!story) return <MissingRecord namespace="stories" />;
 
-  const menuButton = (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={t('menuLabel', { title: story.title })}
-      onPress={() => openRecordMenu(story)}
-    />
+  const headerActions = (
+    <View style={styles.buttons}>
+      {pages.length > 0 && <AddPageButton story={story} />}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('menuLabel', { title: story.title })}
+        onPress={() => openRecordMenu(story)}
+      />
+    </View>
   );
   const footer = pages.length > 0 && (
     <View style={styles.buttons}>
@@ -55,12 +60,12 @@ export function StoryEditorScreen({ navigation, route }) {
   return (
     <Screen
       background={<TintBackground color={getRecordColors(storyId).tint} />}
-      header={<ScreenHeader accessory={menuButton} />}
+      header={<ScreenHeader accessory={headerActions} />}
       footer={footer}
     >
       <StorySummary story={story} onRename={() => renameRecord(story)} />
-      {pages.length > 0 && <PageList storyId={storyId} pages={pages} />}
       <PendingGenerations generations={generations} />
+      {pages.length > 0 && <PageList storyId={storyId} pages={pages} />}
       <PageSources story={story} />
       {pages.length === 0 && (
         <EmptyState

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { grantPro } from '../../../test/grantPro';
@@ -78,6 +78,17 @@ describe('the editor', () => {
     expect(getCaptions()).toEqual(['About Fox']);
   });
 
+  test('keeps a typed caption when its sheet is dismissed', async () => {
+    await renderEditor({ artworks: seedArtworks('Fox') });
+    await pressControl('Words for page 1');
+    const input = screen.getByLabelText('What happens?');
+
+    fireEvent(input, 'change', { nativeEvent: { text: 'The fox ran.' } });
+    await act(async () => fireEvent(input, 'dismiss'));
+
+    expect(getCaptions()).toEqual(['The fox ran.']);
+  });
+
   test.each([
     [1, 'Move later', ['About B', 'About A', 'About C']],
     [3, 'Make it the first page', ['About C', 'About A', 'About B']],
@@ -108,9 +119,9 @@ describe('the editor', () => {
   });
 
   test('opens the Paywall when a free user adds a photo memory', async () => {
-    const { getCurrentRoute } = await renderEditor();
+    const { getCurrentRoute } = await renderEditor({ artworks: seedArtworks('Fox') });
 
-    await pressControl('Photo memory, Pro');
+    await pressControls('Add a page', 'Photo memory');
 
     expect(getCurrentRoute().name).toBe('Paywall');
   });

@@ -5,9 +5,12 @@ import { useDispatch } from 'react-redux';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { TextInputDialog } from '../../components/dialogs/TextInputDialog';
 import { MAX_CAPTION_LENGTH } from '../../constants/limits';
+import { countCharacters } from '../../constants/validation';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { useDialog } from '../../hooks/useDialog';
 import { moveStoryPage, removeStoryPage, setStoryCaption } from '../../store/storyThunks';
+
+const CAPTION_INPUT_HEIGHT = 96;
 
 /** Returns the actions on a story's pages. Each takes an index into `pages`, the result of `selectStoryPages`. */
 export function usePageActions(storyId, pages) {
@@ -21,17 +24,24 @@ export function usePageActions(storyId, pages) {
   const movePage = (index, targetIndex) =>
     dispatch(moveStoryPage(storyId, pages[index].artworkId, pages[targetIndex].artworkId));
 
-  async function editCaption(index) {
-    const caption = await openDialog(TextInputDialog, {
+  /** Dismissing the sheet keeps the typed text: it is saved or, when too long, shown again. */
+  async function editCaption(index, initialText = pages[index].caption) {
+    let typedText;
+    const savedText = await openDialog(TextInputDialog, {
       title: t('page.captionLabel', { pageNumber: index + 1 }),
       label: t('scene.label'),
       placeholder: t('page.captionExample'),
-      initialText: pages[index].caption,
+      initialText,
       minLength: 0,
       maxLength: MAX_CAPTION_LENGTH,
       multiline: true,
+      inputStyle: { minHeight: CAPTION_INPUT_HEIGHT },
+      onChange: (event) => (typedText = event.nativeEvent.text.trim()),
     });
-    if (caption !== undefined) dispatch(setStoryCaption(storyId, pages[index].artworkId, caption));
+    const caption = savedText ?? typedText;
+    if (caption === undefined) return;
+    if (countCharacters(caption) > MAX_CAPTION_LENGTH) await editCaption(index, caption);
+    else dispatch(setStoryCaption(storyId, pages[index].artworkId, caption));
   }
 
   async function removePage(index) {

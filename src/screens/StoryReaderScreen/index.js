@@ -32,20 +32,20 @@ function StoryReader({ story, pages, navigation }) {
   return (
     <ScreenFrame>
       <TintBackground color={getRecordColors(story.id).tint} />
-      <ScreenHeader isModal title={story.title} accessory={headerButton} />
+      <ScreenHeader isModal title={position > 0 && story.title} accessory={headerButton} />
       <BookPager
         pagerRef={pagerRef}
         story={story}
         pages={pages}
         position={position}
         onPageSelected={(event) => setSelectedPosition(event.nativeEvent.position)}
+        onExport={exportBook}
       />
       <ScreenFooter>
         <ReaderControls
           position={position}
           pageCount={pages.length}
           onChangePosition={(nextPosition) => pagerRef.current.setPage(nextPosition)}
-          onExport={exportBook}
         />
       </ScreenFooter>
     </ScreenFrame>
@@ -66,7 +66,7 @@ export function StoryReaderScreen({ navigation, route }) {
         illustration="emptyStories"
         title={t('reader.emptyTitle')}
         message={t('editor.emptyMessage')}
-        action={{ label: t('reader.emptyAction'), onPress: () => navigation.popTo('StoryEditor', { storyId }) }}
+        action={{ label: t('editor.addPage'), onPress: () => navigation.popTo('StoryEditor', { storyId }) }}
       />
     </Screen>
   );

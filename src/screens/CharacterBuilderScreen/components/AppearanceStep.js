@@ -49,4 +49,4 @@ export function AppearanceStep({ control, species }) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 48 } });
+const styles = StyleSheet.create({ input: { minHeight: 28 } });

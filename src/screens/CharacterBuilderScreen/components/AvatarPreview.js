@@ -32,7 +32,7 @@ export function AvatarPreview({ draft, stepKey }) {
   const size = useWindowDimensions().height * (isCompact ? 0.19 : 0.225);
   const bounce = useSharedValue(0);
   const bounceStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -12 * bounce.get() }, { rotate: `${-4 * bounce.get()}deg` }],
+    transform: [{ scale: 1 - 0.1 * bounce.get() }, { rotate: `${-4 * bounce.get()}deg` }],
   }));
   const choiceKey = [stepKey, draft.species, ...draft.accessories, ...draft.traits].join();
 

@@ -10,7 +10,7 @@ import { theme } from '../../../constants/theme';
 /** A character's framed sheet, name, traits and description. */
 export function CharacterProfile({ character, onPressPortrait }) {
   const { t } = useTranslation('characters');
-  const size = useWindowDimensions().height * 0.3;
+  const size = useWindowDimensions().height * 0.27;
   const { name, traits, description } = character;
   return (
     <View style={styles.profile}>

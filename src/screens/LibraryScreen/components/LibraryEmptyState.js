@@ -26,7 +26,7 @@ function NoMatch({ library: { tab, query, setTab, setQuery } }) {
     <EmptyState
       illustration="emptySearch"
       title={t('noMatch.title')}
-      message={t('noMatch.message', { query: query.trim(), tab: t(`tabs.${tab}`) })}
+      message={t('noMatch.message', { query: query.trim() })}
       action={action}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { TabHeader } from '../../../components/ScreenHeader';
@@ -13,13 +13,14 @@ import { SortButton } from './SortButton';
 export function LibraryHeader({ library }) {
   const { t } = useTranslation('library');
   const tabRowRef = useRef(null);
+  const { width } = useWindowDimensions();
   const { recordType, records, selection } = library;
 
   // On a narrow phone or with large text, the last tabs start off screen.
   useEffect(() => {
     if (recordType === 'artwork') tabRowRef.current.scrollTo({ x: 0 });
     else tabRowRef.current.scrollToEnd();
-  }, [recordType]);
+  }, [recordType, width]);
 
   return (
     <>
@@ -37,7 +38,7 @@ export function LibraryHeader({ library }) {
           value={library.query}
           onChange={library.setQuery}
         />
-        <ChipRow ref={tabRowRef} gap={5}>
+        <ChipRow ref={tabRowRef} gap={6}>
           {Object.keys(LIBRARY_TABS).map((tab) => (
             <Chip
               key={tab}
@@ -55,5 +56,5 @@ export function LibraryHeader({ library }) {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: theme.gutter, paddingBottom: 6, gap: 9 },
-  tab: { paddingHorizontal: 11 },
+  tab: { paddingHorizontal: 9 },
 });

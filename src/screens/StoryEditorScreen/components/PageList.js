@@ -1,13 +1,16 @@
-import { useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 
+import { selectStoryPages } from '../../../store/storiesSlice';
 import { usePageActions } from '../usePageActions';
 import { PAGE_ROW_HEIGHT, PageRow } from './PageRow';
 import { SortableList } from './SortableList';
 
+const selectPageArtworkIds = (state, storyId) => selectStoryPages(state, storyId).map((page) => page.artworkId);
+
 /** A story's pages, in an order that the user can change. */
 export function PageList({ storyId, pages }) {
   const { colorPage, editCaption, movePage, openPageMenu } = usePageActions(storyId, pages);
-  const artworkIds = useMemo(() => pages.map((page) => page.artworkId), [pages]);
+  const artworkIds = useSelector((state) => selectPageArtworkIds(state, storyId), shallowEqual);
 
   const renderRow = (index, dragGesture) => (
     <PageRow

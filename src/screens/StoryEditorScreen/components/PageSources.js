@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { PressableScale } from '../../../components/PressableScale';
@@ -10,40 +10,31 @@ import { ProBadge } from '../../../components/ProBadge';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { MAX_BOOK_PAGE_COUNT } from '../../../constants/limits';
 import { theme } from '../../../constants/theme';
-import { useIsPro } from '../../../hooks/useIsPro';
-import { useProGate } from '../../../hooks/useProGate';
+import { useActionMenu } from '../../../hooks/useActionMenu';
 import { getRemainingPageCount } from '../../../store/storyThunks';
+import { usePageSources } from '../usePageSources';
 
-function SourceTile({ sourceKey, icon, tint, isLocked = false, onPress }) {
-  const { t } = useTranslation('stories');
-  const name = t(`editor.sources.${sourceKey}`);
+function SourceTile({ title, icon, tint, isLocked, onSelect }) {
+  const { t } = useTranslation();
   return (
     <PressableScale
-      label={isLocked ? t('common:proFeature', { name }) : name}
-      onPress={onPress}
+      label={isLocked ? t('proFeature', { name: title }) : title}
+      onPress={onSelect}
       style={[styles.tile, { backgroundColor: theme.tints[tint] }]}
     >
       <Icon name={icon} size={28} />
       <AppText variant="captionBold" align="center">
-        {name}
+        {title}
       </AppText>
       {isLocked && <ProBadge isCompact style={styles.badge} />}
     </PressableScale>
   );
 }
 
-/** The three ways to add a page: a new scene, an existing artwork and, with Pro, a photo. */
+/** The ways to add a page as tiles, or a notice when the story is full. */
 export function PageSources({ story }) {
   const { t } = useTranslation('stories');
-  const { navigate } = useNavigation();
-  const isPro = useIsPro();
-  const requirePro = useProGate();
-  const storyId = story.id;
-
-  async function addPhoto() {
-    if (await requirePro('photo')) navigate('PhotoSource', { generation: { destination: { storyId, caption: '' } } });
-  }
-
+  const sources = usePageSources(story.id);
   if (getRemainingPageCount(story) <= 0) {
     return <Notice icon="book-outline" message={t('isFull', { maxPageCount: MAX_BOOK_PAGE_COUNT })} />;
   }
@@ -51,16 +42,30 @@ export function PageSources({ story }) {
     <View style={styles.section}>
       <SectionHeader title={t(story.pages.length === 0 ? 'editor.firstPage' : 'editor.nextPage')} />
       <View style={styles.tiles}>
-        <SourceTile sourceKey="scene" icon="sparkles" tint="violet" onPress={() => navigate('Scene', { storyId })} />
-        <SourceTile
-          sourceKey="artwork"
-          icon="albums"
-          tint="yellow"
-          onPress={() => navigate('ArtworkPicker', { storyId })}
-        />
-        <SourceTile sourceKey="photo" icon="camera" tint="blue" isLocked={!isPro} onPress={addPhoto} />
+        {sources.map((source) => (
+          <SourceTile key={source.title} {...source} />
+        ))}
       </View>
     </View>
+  );
+}
+
+/** Offers the ways to add a page in a menu, since a long story's tiles are off screen. Hidden when the story is full. */
+export function AddPageButton({ story }) {
+  const { t } = useTranslation('stories');
+  const openActionMenu = useActionMenu();
+  const actions = usePageSources(story.id).map(({ isLocked, ...action }) => ({
+    ...action,
+    accessory: isLocked && <ProBadge />,
+  }));
+  if (getRemainingPageCount(story) <= 0) return null;
+  return (
+    <Chip
+      label={t('editor.addPage')}
+      icon="add"
+      onPress={() => openActionMenu(t('editor.addPage'), actions)}
+      style={styles.addButton}
+    />
   );
 }
 
@@ -69,11 +74,15 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 10 },
   tile: {
     flex: 1,
-    paddingHorizontal: 4,
-    paddingVertical: 16,
+    paddingHorizontal: 2,
+    paddingVertical: 14,
+    borderWidth: 3,
+    borderColor: theme.colors.card,
     borderRadius: theme.radii.card,
     alignItems: 'center',
     gap: 6,
+    ...theme.shadows.card,
   },
+  addButton: { backgroundColor: theme.colors.card, ...theme.shadows.card },
   badge: { position: 'absolute', top: -6, right: -5 },
 });

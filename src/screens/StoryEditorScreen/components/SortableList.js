@@ -16,7 +16,6 @@ function SortableRow({ id, index, displayedIds, rowHeight, renderRow, onMove }) 
   const playImpact = () => haptics.playImpact();
 
   const dragGesture = Gesture.Pan()
-    .withTestId(`drag-${id}`)
     // Activating at the first movement takes the touch before the scroll view can.
     .minDistance(0)
     .onStart(() => scheduleOnRN(playImpact))

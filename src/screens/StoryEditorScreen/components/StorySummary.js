@@ -61,7 +61,7 @@ export function StorySummary({ story, onRename }) {
           <AppText variant="subtitle" style={styles.title}>
             {story.title}
           </AppText>
-          <Icon name="pencil" size={18} color="textSecondary" />
+          <Icon name="create-outline" color="textSecondary" />
         </PressableScale>
         <CharactersButton storyId={story.id} />
       </View>

@@ -21,8 +21,8 @@ function getBookWidth({ width, height }) {
 }
 
 /** The cover, the story's pages and the end page, which a swipe turns. */
-export function BookPager({ pagerRef, story, pages, position, onPageSelected }) {
-  const { t } = useTranslation('stories');
+export function BookPager({ pagerRef, story, pages, position, onPageSelected, onExport }) {
+  const { t } = useTranslation('library');
   const services = useServices();
   const isFocused = useIsFocused();
   const [artworkCache] = useState(() => new ArtworkCache(services));
@@ -43,7 +43,7 @@ export function BookPager({ pagerRef, story, pages, position, onPageSelected }) 
       </ContentPage>
     )),
     <EndPage key="end" {...frameProps}>
-      <Chip label={t('reader.readAgain')} icon="refresh" onPress={() => pagerRef.current.setPage(0)} />
+      <Chip label={t('actions.makeBook')} icon="print-outline" onPress={onExport} />
     </EndPage>,
   ];
 

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { theme } from '../../../constants/theme';
 
 /** The buttons under the book. `position` is 0 on the cover and `pageCount + 1` on the end page. */
-export function ReaderControls({ position, pageCount, onChangePosition, onExport }) {
+export function ReaderControls({ position, pageCount, onChangePosition }) {
   const { t } = useTranslation('stories');
   if (position === 0) return <Button label={t('reader.open')} icon="book" onPress={() => onChangePosition(1)} />;
 
@@ -23,7 +23,12 @@ export function ReaderControls({ position, pageCount, onChangePosition, onExport
         style={styles.arrow}
       />
       {position > pageCount ? (
-        <Button label={t('library:actions.makeBook')} icon="print" onPress={onExport} style={styles.center} />
+        <Button
+          label={t('reader.readAgain')}
+          icon="refresh"
+          onPress={() => onChangePosition(0)}
+          style={styles.center}
+        />
       ) : (
         <>
           <View style={[styles.center, styles.progress]}>
