@@ -14,6 +14,7 @@ const stubReply = (page, path, status, json) =>
 test('sign-in', async ({ page }) => {
   await openApp(page, { isFreshInstall: true });
   await tapControl(page, 'Skip');
+  await expect(getControl(page, 'Email me a code')).toBeVisible();
   await captureScreen(page, 'sign-in-email');
   await tapControl(page, 'Email me a code');
   await captureScreen(page, 'sign-in-invalid-email');

@@ -23,6 +23,7 @@ export function useAccountSync() {
   useQuery({
     queryKey: ['account', ownerId, isTrackingAllowed],
     queryFn: () => dispatch(uploadPreferences()).then(() => null),
+    notifyOnChangeProps: [],
   });
 
   useLibrarySync();

@@ -82,7 +82,7 @@ test('the account is deleted only after the parental gate and a confirmation', a
 
   await pressControl('Delete account');
   await passParentalGate();
-  await screen.findByText('Cancel a subscription in the App Store or Google Play.');
+  await screen.findByText('Cancel it in the App Store or Google Play.');
   expect(device.server.history.delete).toHaveLength(0);
 
   await pressControl('Delete my account');
