@@ -59,6 +59,12 @@ def test_shape_with_two_gaps_gets_both_links():
     assert len(find_links(strokes, PAGE_SHAPE, 60)) == 2
 
 
+def test_cropped_shape_is_linked_to_the_page_edge():
+    links = find_links(build_strokes('<path d="M300 940V500H700V940"/>'), PAGE_SHAPE, 60, max_edge_distance_px=110)
+
+    assert [link[-1].imag for link in links] == [1023, 1023]
+
+
 def test_gap_that_encloses_nothing_stays_open():
     assert find_links(build_strokes('<path d="M200 300H480M520 300H800"/>'), PAGE_SHAPE, 60) == []
 

@@ -9,6 +9,7 @@ from tintling.line_art.arrays import Indices, Mask, Points
 from tintling.line_art.photo.filters import label_components
 from tintling.line_art.photo.strokes import compute_start_direction, draw_strokes, sample_stroke
 
+MAX_EDGE_DISTANCE_PX = 36
 MAX_LINK_ANGLE_RADIANS = 1.2
 MAX_END_TO_END_ANGLE_RADIANS = 2.0
 END_TO_END_COST_FACTOR = 0.6
@@ -20,7 +21,9 @@ LINK_WIDTH_PX = 2
 SIDE_OFFSET_PX = 3
 
 
-def find_links(strokes: list[Points], shape: tuple[int, ...], max_length_px: int) -> list[Points]:
+def find_links(
+    strokes: list[Points], shape: tuple[int, ...], max_length_px: int, max_edge_distance_px: int = MAX_EDGE_DISTANCE_PX
+) -> list[Points]:
     """Return straight links from the free ends of `strokes` to other strokes or to the page's edge."""
     if not strokes:
         return []
@@ -33,7 +36,7 @@ def find_links(strokes: list[Points], shape: tuple[int, ...], max_length_px: int
     for end in free_ends:
         near_indices = point_tree.query_ball_point([end[0].real, end[0].imag], max_length_px)
         edge_points = project_to_edges(end[0], shape)
-        edge_points = edge_points[abs(edge_points - end[0]) <= max_length_px / 2]
+        edge_points = edge_points[abs(edge_points - end[0]) <= max_edge_distance_px]
         targets = np.append(points[near_indices], edge_points)
         target = choose_target(end, targets, np.append(is_endpoint[near_indices], np.zeros(len(edge_points), np.bool_)))
         if target is not None:

@@ -27,6 +27,7 @@ MIN_BACKGROUND_LINE_AREA_PX = 1000
 MIN_SKIN_LINE_AREA_PX = 4000
 SILHOUETTE_EXTRA_WIDTH_PX = 3
 MAX_LINK_LENGTH_PX = 70
+MAX_EDGE_DISTANCE_PX = 110
 MIN_SPUR_LENGTH_PX = 10
 MIN_HOLE_AREA_PX = 50
 MIN_SPECK_AREA_PX = 40
@@ -51,7 +52,7 @@ def draw_variant(analysis: PhotoAnalysis, style: TraceStyle) -> Mask:
     has_background = style.has_background or not subject.is_separable
     lines = select_flow_lines(analysis, style) | draw_boundaries(analysis, style)
     lines &= ~analysis.face_mask & (subject.mask | has_background)
-    outline = subject.silhouette if has_background else subject.outline
+    outline = subject.outline if subject.is_separable else subject.silhouette
     lines |= draw_strokes(outline, lines.shape, style.line_width_px + SILHOUETTE_EXTRA_WIDTH_PX)
     lines = remove_short_lines(lines | analysis.face_lines, analysis, style) | analysis.face_lines
     if has_background:
@@ -76,7 +77,8 @@ def remove_short_lines(lines: Mask, analysis: PhotoAnalysis, style: TraceStyle) 
 def draw_links(lines: Mask, style: TraceStyle) -> Mask:
     """Close the shapes that are almost closed. Half resolution is precise enough to find the gaps."""
     half_lines = resize_mask(lines, (lines.shape[0] // 2, lines.shape[1] // 2))
-    links = find_links(extract_branches(half_lines, MIN_SPUR_LENGTH_PX // 2), half_lines.shape, MAX_LINK_LENGTH_PX // 2)
+    branches = extract_branches(half_lines, MIN_SPUR_LENGTH_PX // 2)
+    links = find_links(branches, half_lines.shape, MAX_LINK_LENGTH_PX // 2, MAX_EDGE_DISTANCE_PX // 2)
     return draw_strokes([2 * link + 0.5 + 0.5j for link in links], lines.shape, style.line_width_px - 1)
 
 
