@@ -1,4 +1,4 @@
-import { getControl, openApp, tapControl } from '../support/app';
+import { getControl, openApp, openTab, tapControl } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { openPhotoSource } from '../support/photo';
 import { expect, test } from '../support/test';
@@ -22,4 +22,24 @@ test('camera and photos permissions', async ({ page }) => {
   await tapControl(page, 'Continue');
   await expect(getControl(page, 'Ask me again')).toBeVisible();
   await captureScreen(page, 'permission-photos-denied');
+});
+
+test('microphone, speech and tracking permissions', async ({ page }) => {
+  await openApp(page);
+  await setRequestResult(page, 'microphone', 'denied');
+
+  await tapControl(page, 'Voice');
+  await captureScreen(page, 'permission-microphone');
+  await tapControl(page, 'Continue');
+  await captureScreen(page, 'permission-microphone-denied');
+  await setRequestResult(page, 'microphone', 'granted');
+  await tapControl(page, 'Ask me again');
+  await tapControl(page, 'Continue');
+  await captureScreen(page, 'permission-speech');
+  await tapControl(page, 'Not now');
+
+  await tapControl(page, 'Back');
+  await openTab(page, 'Settings');
+  await tapControl(page, 'Tracking', 'switch');
+  await captureScreen(page, 'permission-tracking');
 });

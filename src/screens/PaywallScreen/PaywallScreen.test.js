@@ -214,6 +214,7 @@ test('a Pro user sees when the plan ends', async () => {
   grantPro(runtime);
 
   await renderScreens(runtime, { Paywall: PaywallScreen });
+  await waitForPendingWork();
 
   expect(screen.getByText(dayjs().add(1, 'month').format('MMM D, YYYY'), { exact: false })).toBeOnTheScreen();
 });

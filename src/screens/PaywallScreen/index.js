@@ -16,8 +16,11 @@ import { PlanList, PlanListSkeleton } from './components/PlanList';
 import { StoreProblem } from './components/StoreProblem';
 import { usePaywallState } from './usePaywallState';
 
-const ARTWORK_HEIGHT_RATIO = 0.15;
-const COMPACT_ARTWORK_HEIGHT_RATIO = 0.11;
+/** Returns the artwork's share of the window height. It gives way to a message so that every plan stays in view. */
+function getArtworkHeightRatio({ isCompact, hasMessage }) {
+  if (isCompact && hasMessage) return 0;
+  return isCompact || hasMessage ? 0.11 : 0.15;
+}
 
 function RestoreButton({ pendingAction, onPress }) {
   const { t } = useTranslation('paywall');
@@ -40,6 +43,8 @@ export function PaywallScreen({ navigation, route }) {
   const paywall = usePaywallState();
   const { status, pendingAction } = paywall;
   const feature = route.params?.feature;
+  const hasMessage = paywall.failure !== null || feature === 'dailyLimit';
+  const artworkSize = height * getArtworkHeightRatio({ isCompact, hasMessage });
 
   if (status === 'subscribed') return <ActiveSubscription onClose={navigation.goBack} />;
 
@@ -51,7 +56,7 @@ export function PaywallScreen({ navigation, route }) {
       footer={<PaywallFooter paywall={paywall} onClose={navigation.goBack} />}
       contentStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      <ArtworkFan feature={feature} size={height * (isCompact ? COMPACT_ARTWORK_HEIGHT_RATIO : ARTWORK_HEIGHT_RATIO)} />
+      {artworkSize > 0 && <ArtworkFan feature={feature} size={artworkSize} />}
       <View style={styles.summary}>
         {!isCompact && (
           <AppText variant="title" align="center">

@@ -8,6 +8,8 @@ import { PRO_DAILY_LIMIT } from '../../../constants/limits';
 import { theme } from '../../../constants/theme';
 
 const LEGAL_DOCUMENTS = ['terms', 'privacy'];
+/** The links' touch targets extend this far above and below their row. */
+const LINK_OVERHANG = 11;
 
 /** The renewal terms of `plan`, if one is given, the fair-use limit and the links to the legal pages. */
 export function SubscriptionTerms({ plan }) {
@@ -44,8 +46,8 @@ export function SubscriptionTerms({ plan }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginVertical: -11, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  fairUse: { flexShrink: 1, paddingHorizontal: 6 },
+  row: { marginVertical: -LINK_OVERHANG, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  fairUse: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: LINK_OVERHANG },
   link: { minHeight: theme.minTouchSize, paddingHorizontal: 6, justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
@@ -8,14 +8,17 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { theme } from '../../../constants/theme';
 
 const MAX_TILT_DEGREES = 20;
+/** Below this window width, divided by the font scale, the layout names fit only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 310;
 const LAYOUT_ICONS = { square: 'square-outline', portrait: 'document-outline', landscape: 'tablet-landscape-outline' };
 
 /** The straighten slider, the rotate button and the page layouts. `crop` comes from `usePhotoCropState`. */
 export function CropControls({ crop }) {
   const { t } = useTranslation('photo');
+  const { width, fontScale } = useWindowDimensions();
   const layoutOptions = Object.entries(LAYOUT_ICONS).map(([value, icon]) => ({
     value,
-    icon,
+    icon: width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : null,
     label: t(`prompt:pageLayout.${value}`),
   }));
 
