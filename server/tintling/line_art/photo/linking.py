@@ -40,7 +40,8 @@ def find_links(
         targets = np.append(points[near_indices], edge_points)
         target = choose_target(end, targets, np.append(is_endpoint[near_indices], np.zeros(len(edge_points), np.bool_)))
         if target is not None:
-            links[frozenset((end[0], target))] = np.linspace(end[0], target, int(abs(target - end[0])) + 2)
+            point_count = int(abs(target - end[0])) + 2
+            links[frozenset((end[0], target))] = np.linspace(end[0], target, point_count, dtype=np.complex128)
     return select_enclosing_links(list(links.values()), draw_strokes(strokes, shape, LINK_WIDTH_PX))
 
 
