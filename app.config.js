@@ -55,7 +55,8 @@ module.exports = {
         microphonePermission: USAGE_DESCRIPTIONS.microphone,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's backup rules include only shared preferences, which would leave out every artwork.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 288, backgroundColor: BACKGROUND_COLOR }],
     ['expo-tracking-transparency', { userTrackingPermission: USAGE_DESCRIPTIONS.tracking }],
   ],

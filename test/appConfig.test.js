@@ -5,6 +5,7 @@ import { dependencies } from '../package.json';
 
 let infoPlist;
 let manifestPermissions;
+let applicationAttributes;
 
 /** Lists the permissions that Gradle merges into the app from a library's own manifest. */
 function readLibraryPermissions(packageName) {
@@ -21,6 +22,7 @@ beforeAll(() => {
   const { ios, android } = JSON.parse(output)._internal.modResults;
   infoPlist = ios.infoPlist;
   manifestPermissions = android.manifest.manifest['uses-permission'].map((element) => element.$);
+  applicationAttributes = android.manifest.manifest.application[0].$;
 });
 
 test('iOS shows only our usage descriptions', () => {
@@ -48,6 +50,12 @@ test('iOS refuses plain HTTP outside the local network', () => {
 
 test('iOS backups include the persisted state', () => {
   expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
+test('Android backups are on, with no rules that exclude the artworks', () => {
+  const backupAttributes = Object.entries(applicationAttributes).filter(([name]) => /Backup|dataExtraction/.test(name));
+
+  expect(backupAttributes).toEqual([['android:allowBackup', 'true']]);
 });
 
 test('Android requests exactly the expected permissions', () => {

@@ -33,7 +33,7 @@ export function CropControls({ crop }) {
         </View>
         {/* The slider ignores a value of 0, so its range is shifted to keep "Reset" working. */}
         <Slider
-          aria-label={t('crop.straighten')}
+          accessibilityLabel={t('crop.straighten')}
           maximumValue={2 * MAX_TILT_DEGREES}
           step={1}
           value={crop.tiltDegrees + MAX_TILT_DEGREES}
