@@ -4,11 +4,11 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useAccountSync } from './hooks/useAccountSync';
-import { usePendingPhoto } from './hooks/usePendingPhoto';
+import { useArtworkRecovery } from './hooks/useArtworkRecovery';
+import { useInterruptedFlowRecovery } from './hooks/useInterruptedFlowRecovery';
 import { useTrackingRefresh } from './hooks/usePermissionStatus';
 import { useServices } from './hooks/useServices';
 import { useSubscriptionRefresh } from './hooks/useSubscriptionRefresh';
-import { recoverArtworks } from './store/artworkThunks';
 import { discardExpiredGenerations } from './store/generationThunks';
 
 /** Runs the work that belongs to no screen. Renders nothing. */
@@ -24,13 +24,13 @@ export function BackgroundTasks() {
   }, []);
 
   useEffect(() => {
-    dispatch(recoverArtworks());
     dispatch(discardExpiredGenerations());
   }, [dispatch]);
 
+  useArtworkRecovery();
   useSubscriptionRefresh();
   useTrackingRefresh();
   useAccountSync();
-  usePendingPhoto();
+  useInterruptedFlowRecovery();
   return null;
 }

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useCallback, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectOwnerId } from '../store/accountSlice';
+import { selectSignedInUserId } from '../store/accountSlice';
 import { expireStaleSubscription, selectSubscription } from '../store/subscriptionSlice';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useIsOnline } from './useIsOnline';
@@ -18,7 +18,7 @@ export function useSubscriptionRefresh() {
   const { billing } = useServices();
   const submitReceipt = useReceiptVerification();
   const isOnline = useIsOnline();
-  const ownerId = useSelector(selectOwnerId);
+  const signedInUserId = useSelector(selectSignedInUserId);
   const { validUntil } = useSelector(selectSubscription);
 
   const refreshSubscription = useCallback(async () => {
@@ -32,7 +32,7 @@ export function useSubscriptionRefresh() {
 
   useEffect(() => {
     refreshSubscription();
-  }, [refreshSubscription, isOnline, ownerId]);
+  }, [refreshSubscription, isOnline, signedInUserId]);
   useForegroundEffect(refreshSubscription);
   useEffect(() => billing.subscribe(refreshSubscription), [billing, refreshSubscription]);
 

@@ -6,7 +6,7 @@ import { createTestRuntime, createUsage } from '../../../test/createTestRuntime'
 import { grantPro } from '../../../test/grantPro';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreens } from '../../../test/renderScreens';
-import { usePendingPhoto } from '../../hooks/usePendingPhoto';
+import { useInterruptedFlowRecovery } from '../../hooks/useInterruptedFlowRecovery';
 import { selectGenerations } from '../../store/generationsSlice';
 import { selectDraftPhoto, updatePhotoDraft } from '../../store/photoDraftSlice';
 import { setAiConsent } from '../../store/preferencesSlice';
@@ -55,7 +55,7 @@ async function openOptions(params) {
 }
 
 function LaunchScreen() {
-  usePendingPhoto();
+  useInterruptedFlowRecovery();
   return null;
 }
 

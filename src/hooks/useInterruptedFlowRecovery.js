@@ -12,7 +12,7 @@ import { useServices } from './useServices';
  * At launch, reopens the screens that the user left for the camera or Settings, and continues with a photo taken while
  * Android had destroyed the activity. Also deletes the files of a photo draft once it is finished or stale.
  */
-export function usePendingPhoto() {
+export function useInterruptedFlowRecovery() {
   const dispatch = useDispatch();
   const rootNavigation = use(NavigationContainerRefContext);
   const { photoPicker } = useServices();
