@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useCallback, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectSignedInUserId } from '../store/accountSlice';
+import { selectOwnerId, selectSignedInUserId } from '../store/accountSlice';
 import { expireStaleSubscription, selectSubscription } from '../store/subscriptionSlice';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useIsOnline } from './useIsOnline';
@@ -18,6 +18,7 @@ export function useSubscriptionRefresh() {
   const { billing } = useServices();
   const submitReceipt = useReceiptVerification();
   const isOnline = useIsOnline();
+  const ownerId = useSelector(selectOwnerId);
   const signedInUserId = useSelector(selectSignedInUserId);
   const { validUntil } = useSelector(selectSubscription);
 
@@ -32,7 +33,7 @@ export function useSubscriptionRefresh() {
 
   useEffect(() => {
     refreshSubscription();
-  }, [refreshSubscription, isOnline, signedInUserId]);
+  }, [refreshSubscription, isOnline, ownerId, signedInUserId]);
   useForegroundEffect(refreshSubscription);
   useEffect(() => billing.subscribe(refreshSubscription), [billing, refreshSubscription]);
 
