@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-COMMON_CONTENT = {"version": 1, "createdAt": "2027-01-02T09:00:00Z", "updatedAt": "2027-01-03T09:00:00Z"}
+COMMON_CONTENT = {"version": 1, "createdAt": "2027-01-02T09:00:00.000Z", "updatedAt": "2027-01-03T09:00:00.000Z"}
 PAGE = {
     "version": 1,
     "width": 1024,

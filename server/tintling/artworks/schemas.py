@@ -1,13 +1,23 @@
 """The sync payload, format version 1."""
 
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import AwareDatetime, Field, PlainSerializer, StringConstraints, WithJsonSchema
 
 from tintling.line_art.page import Page
 from tintling.schemas import ApiModel
 
+
+def format_timestamp(timestamp: datetime) -> str:
+    """Format like JavaScript's `toISOString`, because the app sorts timestamps as text."""
+    return timestamp.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+Timestamp = Annotated[
+    AwareDatetime, PlainSerializer(format_timestamp), WithJsonSchema({"type": "string", "format": "date-time"})
+]
 Revision = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 
 
@@ -15,8 +25,8 @@ class RecordContent(ApiModel):
     """The timestamps come from a phone's clock. They order the library and never decide a conflict."""
 
     version: Literal[1]
-    created_at: AwareDatetime
-    updated_at: AwareDatetime
+    created_at: Timestamp
+    updated_at: Timestamp
 
 
 class ArtworkContent(RecordContent):
