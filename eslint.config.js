@@ -33,6 +33,9 @@ module.exports = defineConfig([
     files: ['index.js', 'src/**'],
     rules: { 'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator', '__DEV__'] },
   },
-  { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
-  { files: ['**/*.config.js', '**/*.mjs', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.test.js', 'test/**', 'bench/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  { files: ['**/*.config.js', '**/*.mjs', 'e2e/**'], languageOptions: { globals: globals.node } },
 ]);

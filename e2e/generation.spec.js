@@ -61,13 +61,14 @@ test('acceptance 3: a refused idea shows "Try a different idea" and is not count
 });
 
 test('a generation can be picked up after the app was killed while it ran', async ({ page }) => {
-  await setImageScenario(page, 'success', 2);
+  await setImageScenario(page, 'timeout');
   await openApp(page);
   await enterPrompt(page);
   await tapControl(page, 'Generate');
   await expect(getVisibleText(page, 'Drawing your pages')).toBeVisible();
 
   await page.reload();
+  await setImageScenario(page, 'success');
   await tapControl(page, 'A dragon reading a book');
 
   await waitForVariants(page);

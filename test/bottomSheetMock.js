@@ -1,5 +1,6 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
-import { FlatList, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 
 // The library's own mock ignores present() and dismiss(), so a test could not tell an open sheet from a closed one.
 export function BottomSheetModal({ ref, children, onDismiss }) {
@@ -11,12 +12,10 @@ export function BottomSheetModal({ ref, children, onDismiss }) {
       onDismiss();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
-export const BottomSheetModalProvider = ({ children }) => children;
+export const BottomSheetModalProvider = PortalProvider;
 export const BottomSheetBackdrop = View;
-export const BottomSheetView = View;
-export const BottomSheetFlatList = FlatList;
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;

@@ -7,7 +7,8 @@ import { NavigationRoot } from '../src/navigation/NavigationRoot';
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 
-const ROUTE_NAMES = [
+/** The routes of `RootStack`. */
+export const ROUTE_NAMES = [
   'Tabs',
   'ArtworkPicker',
   'Character',

@@ -35,7 +35,7 @@ test('prompt to variants', async ({ page }) => {
 });
 
 test('waiting and the timeout', async ({ page }) => {
-  await setImageScenario(page, 'success', 60);
+  await setImageScenario(page, 'timeout');
   await page.clock.install();
   await openApp(page);
   await enterPrompt(page);

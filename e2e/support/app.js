@@ -63,6 +63,8 @@ export async function setOffline(page, isOffline) {
 }
 
 /** Sets the fake image service's scenario. */
-export async function setImageScenario(page, scenario, delaySeconds = 0) {
-  await expect(await page.request.put(`${API_URL}/dev/image-service`, { data: { scenario, delaySeconds } })).toBeOK();
+export async function setImageScenario(page, scenario) {
+  await expect(
+    await page.request.put(`${API_URL}/dev/image-service`, { data: { scenario, delaySeconds: 0 } }),
+  ).toBeOK();
 }

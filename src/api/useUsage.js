@@ -39,6 +39,8 @@ export function useUsage() {
     queryKey: USAGE_QUERY_KEY,
     queryFn: () => apiClient.get('/usage'),
     staleTime: STALE_TIME_MS,
+    // A generation that fails while no screen watches it gives the last creation back.
+    refetchInterval: (query) => query.state.data?.remainingCount === 0 && STALE_TIME_MS,
     ...PERSISTED_QUERY_OPTIONS,
   });
   const hasReset = useHasPassed(usage.resetsAt);

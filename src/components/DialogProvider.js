@@ -1,7 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useRef, useState } from 'react';
 
-import { Sheet } from './Sheet';
+import { Sheet, SheetProvider } from './Sheet';
 
 export const DialogContext = createContext(null);
 
@@ -40,12 +39,12 @@ export function DialogProvider({ children }) {
 
   return (
     <DialogContext value={openDialog}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {children}
         {dialogs.map((dialog) => (
           <DialogSheet key={dialog.key} dialog={dialog} onClosed={() => removeDialog(dialog.key)} />
         ))}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </DialogContext>
   );
 }

@@ -27,7 +27,7 @@ function GenerationRow({ generation }) {
   const { id, title, status } = generation;
   useGenerationUpdates(generation);
 
-  async function confirmDiscard() {
+  async function confirmGenerationDiscard() {
     const isConfirmed = await openDialog(ConfirmDialog, {
       title: t('pending.discardTitle', { title }),
       message: t('pending.discardMessage'),
@@ -47,7 +47,12 @@ function GenerationRow({ generation }) {
           onPress={() => navigation.navigate('Generation', { generationId: id })}
         />
       </View>
-      <IconButton icon="close" variant="plain" label={t('pending.discardLabel', { title })} onPress={confirmDiscard} />
+      <IconButton
+        icon="close"
+        variant="plain"
+        label={t('pending.discardLabel', { title })}
+        onPress={confirmGenerationDiscard}
+      />
     </View>
   );
 }

@@ -1,5 +1,10 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState } from 'react';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +14,22 @@ import { AppText } from './AppText';
 
 /** True inside a sheet, where a text input must report its focus to the sheet. */
 export const IsInSheetContext = createContext(false);
+
+const SetOpenSheetCountContext = createContext(null);
+
+/** Hosts sheets above `children`, and hides `children` from screen readers while a sheet is open. */
+export function SheetProvider({ children }) {
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  return (
+    <SetOpenSheetCountContext value={setOpenSheetCount}>
+      <BottomSheetModalProvider>
+        <View collapsable={false} aria-hidden={openSheetCount > 0} style={styles.screens}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </SetOpenSheetCountContext>
+  );
+}
 
 function SheetBackdrop(backdropProps) {
   const { t } = useTranslation();
@@ -30,6 +51,7 @@ const SheetHandle = () => <View style={styles.handle} />;
 
 function SheetModal({ isOpen, onDismiss, title, accessory, isContentDraggable = true, children }) {
   const modalRef = useRef(null);
+  const setOpenSheetCount = use(SetOpenSheetCountContext);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
@@ -40,12 +62,16 @@ function SheetModal({ isOpen, onDismiss, title, accessory, isContentDraggable = 
       return undefined;
     }
     modalRef.current.present();
+    setOpenSheetCount((count) => count + 1);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modalRef.current.dismiss();
       return true;
     });
-    return () => subscription.remove();
-  }, [isOpen]);
+    return () => {
+      subscription.remove();
+      setOpenSheetCount((count) => count - 1);
+    };
+  }, [isOpen, setOpenSheetCount]);
 
   return (
     <BottomSheetModal
@@ -64,7 +90,7 @@ function SheetModal({ isOpen, onDismiss, title, accessory, isContentDraggable = 
       style={{ marginHorizontal: Math.max(0, (width - theme.maxContentWidth) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-        <View role="dialog" aria-modal style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+        <View role="dialog" style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
           {title ? (
             <View style={styles.header}>
               <AppText variant="heading" numberOfLines={2} style={styles.title}>
@@ -97,6 +123,7 @@ export function Sheet({ isOpen, onClose, ...modalProps }) {
 }
 
 const styles = StyleSheet.create({
+  screens: { flex: 1 },
   backdrop: { backgroundColor: theme.colors.text },
   background: {
     backgroundColor: theme.colors.card,

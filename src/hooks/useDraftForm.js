@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
@@ -7,11 +7,12 @@ export function useDraftForm(formOptions, updateDraft) {
   const dispatch = useDispatch();
   const form = useForm(formOptions);
   const { subscribe } = form;
+  const saveValues = useEffectEvent((values) => dispatch(updateDraft({ ...values })));
 
-  useEffect(() => {
-    const saveValues = ({ values }) => dispatch(updateDraft({ ...values }));
-    return subscribe({ formState: { values: true }, callback: saveValues });
-  }, [dispatch, subscribe, updateDraft]);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveValues(values) }),
+    [subscribe],
+  );
 
   return form;
 }

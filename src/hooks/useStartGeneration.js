@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { useUsage } from '../api/useUsage';
+import { usesImageService } from '../store/generationsSlice';
 import { prepareGeneration } from '../store/generationThunks';
 import { useAiConsent } from './useAiConsent';
 import { useErrorDialog } from './useErrorDialog';
@@ -33,15 +34,14 @@ export function useStartGeneration() {
   }
 
   return useExclusiveCallback(async (options) => {
-    const { kind, conversionMode = 'illustrate' } = options.request;
-    const usesImageService = conversionMode === 'illustrate';
-    const isCounted = usesImageService || kind !== 'doodle';
+    const { request } = options;
+    const isCounted = usesImageService(request) || request.kind !== 'doodle';
     if (!isOnline) {
       showError('offline', { context: 'creation' });
       return null;
     }
     if (isCounted && !(await checkDailyLimit())) return null;
-    if (usesImageService && !(await requestAiConsent())) return null;
+    if (!(await requestAiConsent(request))) return null;
 
     try {
       const generationId = await dispatch(prepareGeneration(options));

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Dimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ArtworkPickerScreen } from '../screens/ArtworkPickerScreen';
@@ -25,19 +26,27 @@ import { BottomTabs } from './BottomTabs';
 
 const Stack = createNativeStackNavigator();
 
-/** Every screen of the app. */
+const MIN_TABLET_WIDTH = 600;
+
+function isTablet() {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_WIDTH;
+}
+
+/** Every screen of the app. Only tablets rotate. */
 export function RootStack() {
   const hasSeenOnboarding = useSelector(selectHasSeenOnboarding);
   return (
     <Stack.Navigator
       initialRouteName={hasSeenOnboarding ? 'Tabs' : 'Onboarding'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, orientation: isTablet() ? 'default' : 'portrait_up' }}
     >
       <Stack.Screen name="Tabs" component={BottomTabs} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Prompt" component={PromptScreen} />
-      <Stack.Screen name="Generation" component={GenerationScreen} />
+      {/* A swipe-back from anywhere on the screen would compete with the photo comparison. */}
+      <Stack.Screen name="Generation" component={GenerationScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="PhotoSource" component={PhotoSourceScreen} />
       <Stack.Screen name="PhotoOptions" component={PhotoOptionsScreen} />
       <Stack.Screen name="CharacterBuilder" component={CharacterBuilderScreen} />

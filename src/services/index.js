@@ -20,6 +20,8 @@ export function createDeviceServices({ apiUrl, bugsnagApiKey }) {
   if (!apiUrl) throw new Error('apiUrl is empty. Set EXPO_PUBLIC_API_URL when building the app.');
   return {
     apiUrl,
+    // NetInfo must be configured before Bugsnag first reads it, or it keeps polling its default third-party URL.
+    network: createNetwork({ apiUrl }),
     crashReports: createCrashReports({ apiKey: bugsnagApiKey }),
     billing: createBilling(),
     files: createFiles(),
@@ -27,7 +29,6 @@ export function createDeviceServices({ apiUrl, bugsnagApiKey }) {
     haptics: createHaptics(),
     photoEditor: createPhotoEditor(),
     photoPicker: createPhotoPicker(),
-    network: createNetwork({ apiUrl }),
     permissions: createPermissions(),
     printer: createPrinter(),
     rasterizer: createRasterizer(),

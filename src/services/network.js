@@ -4,6 +4,8 @@ import NetInfo from '@react-native-community/netinfo';
 export function createNetwork({ apiUrl }) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
+    // Android's own check fails on a filtered network, such as a school's, where our server can still answer.
+    useNativeReachability: false,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.status === 200,
   });

@@ -6,7 +6,14 @@ import {
   getArtworkDirectory,
   refreshArtworkFiles,
 } from '../engine/storage/artworkFiles';
-import { addArtwork, clearOpenArtworkId, editArtwork, removeArtworks, selectArtwork } from './artworksSlice';
+import {
+  addArtwork,
+  clearOpenArtworkId,
+  editArtwork,
+  removeArtworks,
+  selectArtwork,
+  updateArtwork,
+} from './artworksSlice';
 import { createRecordFields } from './createRecordSlice';
 
 /** Returns a new draft record without its file fields. */
@@ -47,7 +54,10 @@ const recoverArtwork =
     } else if (artwork.isProvisional && fileFields.operationCount === 0) {
       dispatch(deleteArtworks([id]));
     } else {
-      dispatch(editArtwork({ id, changes: fileFields }));
+      // Marking an unchanged artwork as edited would make sync see a conflict.
+      const isEdited = artwork.operationCount !== fileFields.operationCount;
+      const update = { id, changes: fileFields };
+      dispatch(isEdited ? editArtwork(update) : updateArtwork(update));
     }
   };
 
@@ -58,12 +68,13 @@ const recoverArtwork =
 export const recoverArtworks =
   () =>
   async (dispatch, getState, { services }) => {
-    const { entities, openArtworkId } = getState().artworks;
+    const { entities, openArtworkId, openCount } = getState().artworks;
     const artworkIds = services.files
       .listNames(ARTWORKS_DIRECTORY)
       .filter((id) => !entities[id] || entities[id].isProvisional || id === openArtworkId);
     for (const id of artworkIds) {
       await dispatch(recoverArtwork(id)).catch((error) => services.crashReports.reportError(error));
     }
-    dispatch(clearOpenArtworkId(openArtworkId));
+    const wasReopened = getState().artworks.openCount !== openCount;
+    if (!wasReopened) dispatch(clearOpenArtworkId(openArtworkId));
   };

@@ -49,6 +49,26 @@ test('the artwork that was open during a kill gets its metadata refreshed', asyn
   expect(selectArtworks(store.getState())).toMatchObject([{ id, operationCount: 1 }]);
 });
 
+test('an unchanged artwork that was open during a kill keeps its updatedAt', async () => {
+  const { id, updatedAt } = await addArtwork();
+  store.dispatch(setOpenArtworkId(id));
+
+  await store.dispatch(recoverArtworks());
+
+  expect(selectArtworks(store.getState())).toMatchObject([{ updatedAt }]);
+});
+
+test('an artwork that is reopened during the recovery stays marked as open', async () => {
+  const { id } = await addArtwork();
+  store.dispatch(setOpenArtworkId(id));
+
+  const recovery = store.dispatch(recoverArtworks());
+  store.dispatch(setOpenArtworkId(id));
+  await recovery;
+
+  expect(store.getState().artworks.openArtworkId).toBe(id);
+});
+
 test('an untouched provisional artwork is deleted at launch', async () => {
   const { id } = await addArtwork({ isProvisional: true });
 

@@ -8,10 +8,11 @@ export const {
 } = createRecordSlice({
   name: 'artworks',
   // The artwork whose operation log can be ahead of its metadata. It is still set after the app is killed in the Studio.
-  initialState: { openArtworkId: null },
+  initialState: { openArtworkId: null, openCount: 0 },
   reducers: {
     setOpenArtworkId(state, { payload: artworkId }) {
       state.openArtworkId = artworkId;
+      state.openCount += 1;
     },
     clearOpenArtworkId(state, { payload: artworkId }) {
       if (state.openArtworkId === artworkId) state.openArtworkId = null;

@@ -29,10 +29,14 @@ async function createPngFile({ files }, cache, job, { baseName, ...renderOptions
 async function createPdfFile({ files, printer }, cache, job, { baseName, ...renderOptions }) {
   const html = await renderExportHtml(cache, job, renderOptions);
   const temporaryUri = await printer.createPdf({ html, ...PAPER_SIZES[job.paperSize] });
-  // A canceled export must not replace the file of one that was started after it.
-  if (renderOptions.signal.aborted) return null;
-  const file = await storeExportFile(files, `${baseName}.pdf`, (path) => files.importFile(temporaryUri, path));
-  return { ...file, mimeType: 'application/pdf' };
+  try {
+    // A canceled export must not replace the file of one that was started after it.
+    if (renderOptions.signal.aborted) return null;
+    const file = await storeExportFile(files, `${baseName}.pdf`, (path) => files.importFile(temporaryUri, path));
+    return { ...file, mimeType: 'application/pdf' };
+  } finally {
+    files.deleteUri(temporaryUri);
+  }
 }
 
 /** Renders `job` to a file and records it. Resolves with `{uri, name, mimeType}`, or null if `signal` was aborted. */

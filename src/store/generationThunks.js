@@ -15,8 +15,11 @@ import {
   selectGeneration,
   updateGeneration,
 } from './generationsSlice';
+import { receiveSubscription } from './subscriptionSlice';
 
 const PREVIEW_LONG_EDGE_PX = 1024;
+// These refusals prove that a cached Pro status is out of date.
+const FREE_USER_ERROR_CODES = ['pro_required', 'daily_limit_reached'];
 const UNSENT_FIELDS = { status: 'unsent', resultKeys: [], errorCode: null };
 
 const getGenerationDirectory = (id) => `generations/${id}`;
@@ -62,6 +65,8 @@ export const submitGeneration =
     } catch (error) {
       const isRefusal = (error.status >= 400 && error.status < 500) || error.code === 'capacity_reached';
       if (!isRefusal) throw error;
+      if (FREE_USER_ERROR_CODES.includes(error.code))
+        dispatch(receiveSubscription({ isPro: false, proExpiresAt: null }));
       dispatch(failGeneration(request.id, error.code));
     }
   };

@@ -47,6 +47,9 @@ export const { addGeneration, updateGeneration, removeGeneration, applyGeneratio
 /** Returns whether the server is working on the generation. */
 export const isInProgress = ({ status }) => status === 'queued' || status === 'running';
 
+/** Returns whether a request is sent on to the outside image service. */
+export const usesImageService = ({ conversionMode = 'illustrate' }) => conversionMode === 'illustrate';
+
 const isFinished = ({ status }) => status === 'succeeded' || status === 'failed';
 
 /** @returns {PendingGeneration | undefined} */

@@ -2,11 +2,11 @@ import { t } from 'i18next';
 
 import { MAX_BOOK_PAGE_COUNT } from '../constants/limits';
 import { createRecordFields } from './createRecordSlice';
-import { selectGenerations, updateGeneration } from './generationsSlice';
+import { updateGeneration } from './generationsSlice';
 import { addStory, editStory, removeStories, selectStory } from './storiesSlice';
 
 const selectStoryGenerations = (state, storyId) =>
-  selectGenerations(state).filter(({ destination }) => destination?.storyId === storyId);
+  Object.values(state.generations.entities).filter(({ destination }) => destination?.storyId === storyId);
 
 const selectAbandonedStoryIds = (state) =>
   state.stories.ids.filter((id) => selectStory(state, id).isProvisional && !selectStoryGenerations(state, id).length);
@@ -38,9 +38,11 @@ export const deleteStories = (storyIds) => (dispatch, getState) => {
   dispatch(removeStories(storyIds));
 };
 
-/** Adds those of `characterIds` that the story does not have yet. */
+/** Adds those of `characterIds` that the story does not have yet, unless sync has deleted the story. */
 export const addStoryCharacters = (id, characterIds) => (dispatch, getState) => {
-  const uniqueIds = new Set([...selectStory(getState(), id).characterIds, ...characterIds]);
+  const story = selectStory(getState(), id);
+  if (!story) return;
+  const uniqueIds = new Set([...story.characterIds, ...characterIds]);
   dispatch(editStory({ id, changes: { characterIds: [...uniqueIds] } }));
 };
 

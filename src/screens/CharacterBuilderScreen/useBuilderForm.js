@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
 
@@ -9,6 +9,7 @@ import { MAX_DETAILS_LENGTH, profileSchema } from '../../constants/characters';
 import { createProfile } from '../../constants/characterText';
 import { createTextSchema } from '../../constants/validation';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSheetGeneration } from '../../hooks/useSheetGeneration';
 import {
   addCharacter,
@@ -39,24 +40,20 @@ const resolver = zodResolver(
     }),
 );
 
+// The store freezes what it receives, so it must not share an array with the form.
+const updateDraftWithCopy = (values) =>
+  updateCharacterDraft({ ...values, accessories: [...values.accessories], traits: [...values.traits] });
+
 /** Holds the builder's step and form, and saves each change to the draft. The character joins the story of `storyId`. */
 export function useBuilderForm(storyId) {
   const { dispatch, getState } = useStore();
   const navigation = useNavigation();
   const generateSheet = useSheetGeneration();
   const [stepIndex, setStepIndex] = useState(0);
-  const { clearErrors, control, handleSubmit, subscribe, trigger } = useForm({
-    defaultValues: selectCharacterDraft(getState()),
-    mode: 'onChange',
-    resolver,
-  });
-
-  useEffect(() => {
-    // The store freezes what it receives, so it must not share an array with the form.
-    const saveDraft = ({ values }) =>
-      dispatch(updateCharacterDraft({ ...values, accessories: [...values.accessories], traits: [...values.traits] }));
-    return subscribe({ formState: { values: true }, callback: saveDraft });
-  }, [dispatch, subscribe]);
+  const { clearErrors, control, handleSubmit, trigger } = useDraftForm(
+    { defaultValues: selectCharacterDraft(getState()), mode: 'onChange', resolver },
+    updateDraftWithCopy,
+  );
 
   function showPreviousStep() {
     clearErrors();

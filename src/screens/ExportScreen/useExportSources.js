@@ -60,7 +60,6 @@ export function useExportSources({ artworkIds = [], storyId, templateIds, varian
 
   const [resolvedParams] = useState(() => {
     const story = selectStory(store.getState(), storyId);
-    // A story can use one artwork twice, so the key is the original index.
     return { story, sources: listSources(story).map((source, index) => ({ ...source, key: String(index) })) };
   });
   return resolvedParams;

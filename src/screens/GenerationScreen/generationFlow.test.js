@@ -96,6 +96,14 @@ describe('before a request', () => {
     expect(getCurrentRoute().name).toBe('Prompt');
   });
 
+  test('the sticker layout opens the Paywall for a free user', async () => {
+    const { getCurrentRoute } = await renderScreens(runtime, { Prompt: PromptScreen });
+
+    await pressControl('Sticker, Pro');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { feature: 'sticker' } });
+  });
+
   test('typed text that an idea chip replaced can be restored', async () => {
     await renderScreens(runtime, { Prompt: PromptScreen });
     fireEvent.changeText(screen.getByLabelText('Your idea'), PROMPT);
@@ -158,6 +166,28 @@ describe('while generating', () => {
     expect(getCurrentRoute().name).toBe('Generation');
   });
 
+  test('Retry shows the AI notice again after the consent was withdrawn', async () => {
+    replyWithGeneration(FAILED);
+    await submitPrompt();
+    await screen.findByText("That didn't work");
+    runtime.store.dispatch(setAiConsent(false));
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Before we draw')).toBeOnTheScreen();
+    expect(getSentRequests()).toHaveLength(1);
+  });
+
+  test('pro_required leads to the Paywall although the cached status is Pro', async () => {
+    grantPro(runtime);
+    runtime.server.onPost('/generations').reply(403, { code: 'pro_required' });
+    const { getCurrentRoute } = await submitPrompt();
+
+    await pressControl('See Pro');
+
+    expect(getCurrentRoute().name).toBe('Paywall');
+  });
+
   test('leaving the screen keeps the generation', async () => {
     await submitPrompt();
     await screen.findByText('Drawing your pages');
@@ -197,6 +227,16 @@ describe('variants', () => {
 
     expect(await screen.findByText('Your phone is full')).toBeOnTheScreen();
     expect(selectGenerations(runtime.store.getState())).toHaveLength(1);
+  });
+
+  test('a variant chosen while looking closer becomes the selected one', async () => {
+    await showVariants();
+
+    await pressControl('Look closer');
+    await pressControl('Next page');
+    await pressControl('Choose this one');
+
+    expect(screen.getByLabelText('Page 2')).toBeChecked();
   });
 
   test('a report sends the chosen reason', async () => {

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 
+import { selectCharacter } from '../../store/charactersSlice';
 import { updatePromptDraft } from '../../store/promptDraftSlice';
+import { selectStory } from '../../store/storiesSlice';
 
 const CREATION_ROUTE_NAMES = [
   'Generation',
@@ -14,15 +16,16 @@ const CREATION_ROUTE_NAMES = [
   'Scene',
 ];
 
-function getResultRoute(destination, artworkId) {
-  if (destination?.storyId) return { name: 'StoryEditor', params: { storyId: destination.storyId } };
-  if (destination?.characterId) return { name: 'Character', params: { characterId: destination.characterId } };
+function getResultRoute(state, destination, artworkId) {
+  const { storyId, characterId } = destination ?? {};
+  if (selectStory(state, storyId)) return { name: 'StoryEditor', params: { storyId } };
+  if (selectCharacter(state, characterId)) return { name: 'Character', params: { characterId } };
   return { name: 'Studio', params: { artworkId } };
 }
 
 /** Returns the ways out of the Generation screen. */
 export function useGenerationNavigation({ request, destination }) {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const navigation = useNavigation();
   const isCreationRoute = (route) => CREATION_ROUTE_NAMES.includes(route.name);
   // False when the generation was picked up from Home or the Library.
@@ -51,7 +54,7 @@ export function useGenerationNavigation({ request, destination }) {
     canEditRequest: hasFormBelow || request.kind === 'text',
     editRequest,
     closeGeneration: () => leaveCreation(),
-    openResult: (artworkId) => leaveCreation(getResultRoute(destination, artworkId)),
+    openResult: (artworkId) => leaveCreation(getResultRoute(getState(), destination, artworkId)),
     openTemplates: () => navigation.popTo('Tabs', { screen: 'Templates' }),
   };
 }

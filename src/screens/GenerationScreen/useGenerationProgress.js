@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { GENERATION_TIMEOUT_MS } from '../../constants/limits';
+import { useAiConsent } from '../../hooks/useAiConsent';
 import { useGenerationUpdates } from '../../hooks/useGenerationUpdates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isInProgress } from '../../store/generationsSlice';
@@ -12,12 +14,18 @@ import { resetGeneration, submitGeneration } from '../../store/generationThunks'
 export function useGenerationProgress(generation) {
   const { id, status } = generation;
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const requestAiConsent = useAiConsent();
   const isOnline = useIsOnline();
   const [attemptNumber, setAttemptNumber] = useState(0);
   const [timedOutAttemptNumber, setTimedOutAttemptNumber] = useState(null);
   const [uploadProgress, setUploadProgress] = useState(0);
   const { mutate: sendGeneration, error: submitError } = useMutation({
-    mutationFn: () => dispatch(submitGeneration(id, setUploadProgress)),
+    async mutationFn() {
+      // The consent can have been withdrawn while the generation waited in the Library.
+      if (await requestAiConsent(generation.request)) await dispatch(submitGeneration(id, setUploadProgress));
+      else navigation.goBack();
+    },
   });
 
   const shouldSend = status === 'unsent' && isOnline;

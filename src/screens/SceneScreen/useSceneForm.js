@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
@@ -10,6 +8,7 @@ import { buildScenePrompt } from '../../constants/characterText';
 import { MAX_CAPTION_LENGTH, MIN_PROMPT_LENGTH } from '../../constants/limits';
 import { createTextSchema, createTitle } from '../../constants/validation';
 import { renderCharacterSheets } from '../../engine/characterSheets';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useErrorDialog } from '../../hooks/useErrorDialog';
 import { useExclusiveCallback } from '../../hooks/useExclusiveCallback';
 import { useServices } from '../../hooks/useServices';
@@ -34,15 +33,10 @@ export function useSceneForm(storyId, characters) {
   const startGeneration = useStartGeneration();
   const draft = useSelector(selectSceneDraft);
   const { style, isColored } = draft;
-  const { control, formState, handleSubmit, subscribe } = useForm({
-    defaultValues: { caption: draft.storyId === storyId ? draft.caption : '' },
-    resolver,
-  });
-
-  useEffect(() => {
-    const saveCaption = ({ values }) => dispatch(updateSceneDraft({ storyId, caption: values.caption }));
-    return subscribe({ formState: { values: true }, callback: saveCaption });
-  }, [dispatch, storyId, subscribe]);
+  const { control, formState, handleSubmit } = useDraftForm(
+    { defaultValues: { caption: draft.storyId === storyId ? draft.caption : '' }, resolver },
+    ({ caption }) => updateSceneDraft({ storyId, caption }),
+  );
 
   async function writeSheetsFile() {
     const artworkIds = characters.map((character) => character.sheetArtworkId);

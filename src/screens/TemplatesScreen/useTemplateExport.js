@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_BOOK_PAGE_COUNT } from '../../constants/limits';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useProGate } from '../../hooks/useProGate';
 import { useToast } from '../../hooks/useToast';
 
@@ -13,6 +14,7 @@ export function useTemplateExport() {
   const requirePro = useProGate();
   const showToast = useToast();
   const [selectedIds, setSelectedIds] = useState(null);
+  useBackButton(selectedIds !== null, () => setSelectedIds(null));
 
   const checkAccess = async (template) => !template.isPro || requirePro('template');
 

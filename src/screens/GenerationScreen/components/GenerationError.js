@@ -14,7 +14,7 @@ export function GenerationError({ generation, errorCode, onRetry }) {
   const { t } = useTranslation('generation');
   const usage = useUsage();
   const requirePro = useProGate();
-  const { editRequest, closeGeneration, openTemplates } = useGenerationNavigation(generation);
+  const { canEditRequest, editRequest, closeGeneration, openTemplates } = useGenerationNavigation(generation);
 
   async function retryWithPro(feature) {
     if (await requirePro(feature)) onRetry();
@@ -22,7 +22,7 @@ export function GenerationError({ generation, errorCode, onRetry }) {
 
   function getAction() {
     const editAction = {
-      label: generation.inputImagePath ? t('actions.goBack') : t('actions.editIdea'),
+      label: canEditRequest ? t('actions.editIdea', { context: generation.request.kind }) : t('actions.goBack'),
       onPress: editRequest,
     };
     const retryAction = { label: t('common:retry'), icon: 'refresh', onPress: onRetry };

@@ -12,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { useDialog } from '../../../hooks/useDialog';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { useGenerationNavigation } from '../useGenerationNavigation';
 import { useVariants } from '../useVariants';
 import { GenerationError } from './GenerationError';
@@ -29,7 +30,8 @@ function getSaveAction(destination) {
 }
 
 function SelectedVariantComparison({ photoPath, variant, aspectRatio }) {
-  const style = [styles.comparison, { aspectRatio, maxWidth: useWindowDimensions().height * 0.42 * aspectRatio }];
+  const maxHeight = useWindowDimensions().height * (useIsCompactWindow() ? 0.32 : 0.4);
+  const style = [styles.comparison, { aspectRatio, maxWidth: maxHeight * aspectRatio }];
   if (!variant) return <Skeleton style={style} />;
   return <PhotoComparison photoPath={photoPath} previewPath={variant.previewPath} style={style} />;
 }
@@ -44,6 +46,7 @@ export function VariantPicker({ generation }) {
   const { variants, selectedIndex, selectedVariant, setSelectedIndex, isSaving } = state;
   const { request, title } = generation;
   const aspectRatio = ASPECT_RATIOS[request.pageLayout] ?? 1;
+  const isCompact = useIsCompactWindow();
   const isFromPhoto = request.kind === 'photo';
   const saveAction = getSaveAction(generation.destination);
 
@@ -62,7 +65,9 @@ export function VariantPicker({ generation }) {
 
   const headerActions = (
     <View style={styles.actions}>
-      {canEditRequest && <Chip label={t('actions.editIdea')} icon="pencil" onPress={editRequest} />}
+      {canEditRequest && (
+        <Chip label={t('actions.editIdea', { context: request.kind })} icon="pencil" onPress={editRequest} />
+      )}
       <IconButton
         icon="print-outline"
         label={t('variants.print')}
@@ -98,7 +103,7 @@ export function VariantPicker({ generation }) {
     <Screen
       header={<ScreenHeader isModal onBack={closeGeneration} accessory={headerActions} />}
       footer={footer}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
     >
       <GenerationHeading title={t('variants.title')} prompt={request.prompt} />
       {isFromPhoto && (
@@ -132,6 +137,7 @@ export function VariantPicker({ generation }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, justifyContent: 'center', gap: 20 },
+  compactContent: { gap: 12, paddingBottom: 4 },
   comparison: { width: '100%', alignSelf: 'center' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   footerActions: { flexWrap: 'wrap', justifyContent: 'center', paddingBottom: 4 },
