@@ -11,12 +11,13 @@ import {
   setAccount,
   setLocalUserId,
 } from './accountSlice';
+import { discardDrafts } from './discardDrafts';
 import { selectGenerations, updateGeneration } from './generationsSlice';
 import { discardGeneration } from './generationThunks';
 import { selectIsTrackingAllowed } from './permissionsSlice';
 import { COLLECTIONS } from './sync/collections';
 import { LocalCollection } from './sync/LocalCollection';
-import { addLibrary, removeLibrary } from './syncSlice';
+import { addLibrary, removeLibrary, selectPendingChanges } from './syncSlice';
 
 /** Gives all of one user's work to another, as work that the server does not have. */
 const transferWork = (sourceUserId, userId) => (dispatch, getState) => {
@@ -34,7 +35,8 @@ const transferWork = (sourceUserId, userId) => (dispatch, getState) => {
 const activateAccount =
   (account) =>
   (dispatch, getState, { queryClient }) => {
-    const { localUserId, expiredUserIds } = selectAccount(getState());
+    const { localUserId, email, expiredUserIds } = selectAccount(getState());
+    if (email && email !== account.email) dispatch(discardDrafts());
     [localUserId, expiredUserIds[account.email]]
       .filter((userId) => userId && userId !== account.id)
       .forEach((userId) => dispatch(transferWork(userId, account.id)));
@@ -87,7 +89,10 @@ export const signOut =
   async (dispatch, getState, { services, apiClient, queryClient }) => {
     const userId = selectSignedInUserId(getState());
     if (userId) await endSession(apiClient);
+    // This links the hidden work to the address, in case the account is deleted elsewhere and created again.
+    if (selectPendingChanges(getState()).length > 0) dispatch(expireSession());
     dispatch(clearAccount());
+    dispatch(discardDrafts());
     queryClient.invalidateQueries({ queryKey: USAGE_QUERY_KEY });
     if (!userId) return;
     for (const collection of COLLECTIONS) {

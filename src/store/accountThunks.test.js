@@ -11,6 +11,8 @@ import { deleteArtworks } from './artworkThunks';
 import { selectGenerations } from './generationsSlice';
 import { prepareGeneration } from './generationThunks';
 import { giveConsent } from './permissionsSlice';
+import { replaceDraftPhoto } from './photoDraftSlice';
+import { updatePromptDraft } from './promptDraftSlice';
 
 const OTHER_EMAIL = 'sam@example.com';
 
@@ -110,6 +112,27 @@ describe('an account with a synced and an unsynced artwork', () => {
     await expect(device.dispatch(signOut())).rejects.toMatchObject({ code: 'offline' });
 
     expect(device.listTitles()).toEqual(['Unsynced', 'Synced']);
+  });
+
+  test('signing out discards the drafts', async () => {
+    device.services.files.writeFile('photo-draft/child.jpg', 'image bytes');
+    device.dispatch(replaceDraftPhoto({ path: 'photo-draft/child.jpg' }));
+    device.dispatch(updatePromptDraft({ prompt: 'Robin on a dragon' }));
+
+    await device.dispatch(signOut());
+
+    const emptyDrafts = { photoDraft: { photo: null }, promptDraft: { prompt: '' }, doodleDraft: { sketchNumber: 2 } };
+    expect(device.getState()).toMatchObject(emptyDrafts);
+    expect(device.services.files.listNames('photo-draft')).toEqual([]);
+  });
+
+  test('hidden work returns when a deleted account is created again', async () => {
+    await device.dispatch(signOut());
+    device.server.onPost('/auth/verify').reply(200, { id: 'new-user-id', email: EMAIL });
+
+    await device.signIn();
+
+    expect(device.listTitles()).toEqual(['Unsynced']);
   });
 
   test('signing in again restores both', async () => {

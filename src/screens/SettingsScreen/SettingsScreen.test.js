@@ -89,6 +89,19 @@ test('the account is deleted only after the parental gate and a confirmation', a
   expect(device.server.history.delete).toMatchObject([{ url: '/account' }]);
 });
 
+test('deleting the account of an expired session leads to sign-in', async () => {
+  await device.signIn();
+  device.connection.email = null;
+  const { getCurrentRoute } = await renderSettings();
+  await screen.findByText('You were signed out');
+
+  await pressControl('Delete account');
+  await pressControl('Continue');
+
+  expect(getCurrentRoute().name).toBe('SignIn');
+  expect(device.server.history.delete).toHaveLength(0);
+});
+
 test('a Pro user sees the end of the subscription', async () => {
   grantPro(device);
 
