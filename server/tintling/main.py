@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn tintling.main:app`."""
 
+import gc
+
 from tintling.app import create_app
 from tintling.auth.mailer import SmtpMailer
 from tintling.billing.verifier import UnavailableReceiptVerifier
@@ -13,3 +15,5 @@ app = create_app(
     mailer=SmtpMailer(settings.smtp_url, settings.mail_sender),
     receipt_verifier=UnavailableReceiptVerifier(),
 )
+# Keeps full collections short by exempting the objects that live as long as the process.
+gc.freeze()

@@ -16,9 +16,14 @@ ORPHAN_BATCH_SIZE = 1000
 SHARD_NAME_LENGTH = 2
 
 
+def list_visible_paths(directory: Path) -> list[Path]:
+    """Leave out the hidden files that NFS and file managers create. A missing directory is empty."""
+    return list(directory.glob("[!.]*"))
+
+
 def list_files_modified_before(directory: Path, cutoff: datetime) -> list[str]:
     names = []
-    for path in directory.iterdir():
+    for path in list_visible_paths(directory):
         with suppress(FileNotFoundError):
             if path.stat().st_mtime < cutoff.timestamp():
                 names.append(path.name)
@@ -56,12 +61,9 @@ class MediaStorage:
         self, bucket: str, find_referenced_keys: Callable[[list[str]], Awaitable[Iterable[str]]]
     ) -> None:
         """Delete the old files of `bucket` that `find_referenced_keys`, given a batch of keys, does not return."""
-        bucket_directory = self._root_directory / bucket
-        if not await aiofiles.os.path.isdir(bucket_directory):
-            return
         cutoff = datetime.now(UTC) - MIN_ORPHAN_AGE
-        for shard_name in await aiofiles.os.listdir(bucket_directory):
-            keys = await asyncio.to_thread(list_files_modified_before, bucket_directory / shard_name, cutoff)
+        for shard_directory in await asyncio.to_thread(list_visible_paths, self._root_directory / bucket):
+            keys = await asyncio.to_thread(list_files_modified_before, shard_directory, cutoff)
             for start in range(0, len(keys), ORPHAN_BATCH_SIZE):
                 batch = keys[start : start + ORPHAN_BATCH_SIZE]
                 await self.delete_files(bucket, set(batch).difference(await find_referenced_keys(batch)))
