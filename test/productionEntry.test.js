@@ -3,8 +3,11 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { registerRootComponent } from 'expo';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-// jest-expo mocks the native side of every other Expo module, but not the classes that expo-audio patches on import.
+// jest-expo mocks the native side of Expo's modules, but without expo-audio's classes or a permission response.
 jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
+jest.mock('expo-tracking-transparency', () => ({
+  getTrackingPermissionsAsync: async () => ({ status: 'undetermined' }),
+}));
 // The adapters are real. Only the HTTP transport is replaced, by one whose requests never complete.
 jest.mock('axios', () => {
   const axios = jest.requireActual('axios');

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import i18next from 'i18next';
+import i18next, { use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import account from './en/account.json';
@@ -46,7 +46,7 @@ const en = {
   voice,
 };
 
-i18next.use(initReactI18next).init({
+addPlugin(initReactI18next).init({
   lng: 'en',
   resources: { en },
   defaultNS: 'common',

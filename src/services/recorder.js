@@ -20,8 +20,8 @@ const RECORDING_OPTIONS = {
 /** @returns {Promise<Recording>} */
 async function startRecording() {
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-  const { AudioRecorder } = AudioModule;
-  const recorder = new AudioRecorder(RECORDING_OPTIONS);
+  // eslint-disable-next-line import/namespace -- AudioModule is a native object, which the rule mistakes for a namespace.
+  const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
 
   async function releaseRecorder() {
     recorder.release();
