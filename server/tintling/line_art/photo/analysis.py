@@ -2,37 +2,30 @@
 
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
 from tintling.line_art.arrays import FloatImage, Mask, Points, RgbImage
-from tintling.line_art.photo.boundaries import ANALYSIS_SCALE, BoundaryTracer
+from tintling.line_art.photo.boundaries import BoundaryTracer
+from tintling.line_art.photo.curves import Curve, find_dark_lines, find_edges
 from tintling.line_art.photo.dark_features import find_dark_features
-from tintling.line_art.photo.face_lines import draw_face_lines
-from tintling.line_art.photo.faces import CHEST_OVAL, FACE_OVAL, HEAD_OVAL, SKIN_OVAL, detect_faces, draw_ovals
-from tintling.line_art.photo.filters import (
-    blur_image,
-    dilate_mask,
-    erode_mask,
-    remove_small_components,
-    resize_array,
-    resize_mask,
-)
-from tintling.line_art.photo.flow_lines import compute_line_response, narrow_lines
+from tintling.line_art.photo.faces import CHEST_OVAL, HEAD_OVAL, detect_faces, draw_ovals
+from tintling.line_art.photo.filters import dilate_mask, erode_mask, resize_array, resize_mask
 from tintling.line_art.photo.gradients import measure_texture
+from tintling.line_art.photo.portraits import Portraits, trace_portraits
+from tintling.line_art.photo.scale import compute_analysis_shape
 from tintling.line_art.photo.segmentation import Segmentation
 from tintling.line_art.photo.smoothing import remove_texture
+from tintling.line_art.photo.strokes import draw_strokes
 from tintling.line_art.photo.subject import SubjectFinder, count_touched_sides
-from tintling.line_art.photo.tone import compute_center_weights, normalize_colors
+from tintling.line_art.photo.tone import normalize_colors
 
-FINE_SIGMA_PX, COARSE_SIGMA_PX = 2.0, 2.2
-FINE_TEXTURE_SHARE, COARSE_TEXTURE_SHARE = 0.55, 0.3
-BASE_RESPONSE = 0.006
-RESPONSE_PER_TEXTURE = 0.36
-TEXTURE_AREA_SIGMA_PX = 30
-OFF_CENTER_PENALTY = 0.3
-FAINT_LINE_STRENGTH = 0.5
-MIN_FAINT_LINE_AREA_PX = 130
-SUBJECT_MARGIN_PX = 3
+TEXTURE_AREA_WIDTH_PX = 91
+SKIN_FADE_WIDTH_PX = 25
+MIN_SUPPORTING_SALIENCE = 25
+SUPPORT_RADIUS_PX = 2.5
+OUTLINE_ZONE_WIDTH_PX = 8
+SUBJECT_MARGIN_PX = 4
 SUBJECT_NOTCH_RADIUS_PX = 20
 MIN_SUPPORTED_OUTLINE_SHARE = 0.8
 MAX_MERGE_COST = 0.22
@@ -42,6 +35,7 @@ MAX_MERGE_COST = 0.22
 class Subject:
     mask: Mask
     outline: list[Points]
+    outline_mask: Mask
     silhouette: list[Points]
     """The stretches of `outline` along which the photo shows an edge."""
     is_separable: bool
@@ -49,67 +43,70 @@ class Subject:
 
 @dataclass(frozen=True)
 class PhotoAnalysis:
-    """All in page units. A line strength of 1 is a line that just stands out from the texture around it."""
+    """All in analysis pixels."""
 
-    fine_line_strength: FloatImage
-    coarse_line_strength: FloatImage
+    curves: list[Curve]
     boundaries: list[tuple[Points, float]]
+    """Segment boundaries, each with its support."""
+    edge_strength: FloatImage
     subject: Subject
-    face_mask: Mask
-    face_lines: Mask
-    skin_mask: Mask
-    dark_features: Mask
+    portraits: Portraits
+    dark_features: list[Points]
 
 
 def analyze_photo(image: RgbImage) -> PhotoAnalysis:
-    """Analyze a photo that is already in page units."""
-    page_colors = normalize_colors(image)
-    lightness = np.ascontiguousarray(page_colors[..., 0])
-    page_shape = lightness.shape
-    colors = resize_array(page_colors, tuple(size // ANALYSIS_SCALE for size in page_shape))
+    """Analyze a photo that is in page units."""
+    colors = normalize_colors(resize_array(image, compute_analysis_shape(image.shape)))
+    lightness = np.ascontiguousarray(colors[..., 0])
     smooth_colors = remove_texture(colors)
     texture = measure_texture(colors)
-
-    sensitivity = resize_array(compute_line_sensitivity(texture), page_shape)
-    fine_lightness = blend_texture(resize_array(smooth_colors[..., 0], page_shape), lightness, FINE_TEXTURE_SHARE)
-    fine_strength = sensitivity * narrow_lines(compute_line_response(fine_lightness, FINE_SIGMA_PX))
-    coarse_lightness = blend_texture(smooth_colors[..., 0], colors[..., 0], COARSE_TEXTURE_SHARE)
-    coarse_response = compute_line_response(coarse_lightness, COARSE_SIGMA_PX / ANALYSIS_SCALE)
-    faint_lines = remove_small_components(fine_strength > FAINT_LINE_STRENGTH, MIN_FAINT_LINE_AREA_PX)
-    tracer = BoundaryTracer(smooth_colors, dilate_mask(resize_mask(faint_lines, colors.shape), 2))
+    area_texture = measure_area_texture(texture)
 
     faces = detect_faces(lightness)
     segmentation = Segmentation(colors, smooth_colors, texture)
-    person_mask = resize_mask(draw_ovals(faces, [HEAD_OVAL, CHEST_OVAL], page_shape), colors.shape)
-    subject = trace_subject(SubjectFinder(segmentation, colors, person_mask).find_subject(), tracer, page_shape)
-    face_lines = np.any([draw_face_lines(image, face) for face in faces], axis=0)
+    person_mask = draw_ovals(faces, [HEAD_OVAL, CHEST_OVAL], image.shape)
+    segment_mask = SubjectFinder(segmentation, lightness, person_mask).find_subject()
+    portraits = trace_portraits(image, faces, resize_mask(segment_mask, image.shape))
+
+    edges = find_edges(colors, restore_shading(smooth_colors, colors, portraits.skin_mask), area_texture)
+    curves = edges + find_dark_lines(colors, area_texture)
+    line_mask = draw_strokes(
+        [curve.points for curve in curves if curve.salience > MIN_SUPPORTING_SALIENCE], colors.shape, 1
+    )
+    tracer = BoundaryTracer(smooth_colors, dilate_mask(line_mask, SUPPORT_RADIUS_PX))
+    subject = trace_subject(segment_mask, tracer, colors.shape)
     return PhotoAnalysis(
-        fine_line_strength=fine_strength,
-        coarse_line_strength=sensitivity * narrow_lines(resize_array(coarse_response, page_shape)),
+        curves=curves,
         boundaries=tracer.trace_segments(segmentation.merge_segments(max_cost=MAX_MERGE_COST)),
+        edge_strength=resize_array(segmentation.edge_strength, colors.shape),
         subject=subject,
-        face_mask=draw_ovals(faces, [FACE_OVAL], page_shape) & subject.mask,
-        face_lines=face_lines & subject.mask,
-        skin_mask=draw_ovals(faces, [SKIN_OVAL], page_shape),
-        dark_features=resize_mask(find_dark_features(colors[..., 0]), page_shape),
+        portraits=portraits,
+        dark_features=find_dark_features(
+            colors, area_texture, subject.mask & ~portraits.face_mask & ~portraits.skin_mask
+        ),
     )
 
 
-def trace_subject(mask: Mask, tracer: BoundaryTracer, page_shape: tuple[int, ...]) -> Subject:
-    outline, silhouette = tracer.trace_silhouette(mask)
+def trace_subject(segment_mask: Mask, tracer: BoundaryTracer, shape: tuple[int, ...]) -> Subject:
+    outline, silhouette = tracer.trace_silhouette(segment_mask)
     is_outline_supported = sum(map(len, silhouette)) > MIN_SUPPORTED_OUTLINE_SHARE * sum(map(len, outline))
-    # A notch in the outline is often a part that has the background's color, such as a muzzle or a wheel.
-    wide_mask = erode_mask(dilate_mask(mask, SUBJECT_NOTCH_RADIUS_PX + SUBJECT_MARGIN_PX), SUBJECT_NOTCH_RADIUS_PX)
-    is_separable = is_outline_supported and count_touched_sides(mask) < 2
-    return Subject(resize_mask(wide_mask, page_shape), outline, silhouette, is_separable)
+    mask = resize_mask(segment_mask, shape)
+    return Subject(
+        # A notch in the outline is often a part that has the background's color, such as a muzzle or a wheel.
+        mask=erode_mask(dilate_mask(mask, SUBJECT_NOTCH_RADIUS_PX + SUBJECT_MARGIN_PX), SUBJECT_NOTCH_RADIUS_PX),
+        outline=outline,
+        outline_mask=draw_strokes(outline, shape, OUTLINE_ZONE_WIDTH_PX),
+        silhouette=silhouette,
+        is_separable=is_outline_supported and count_touched_sides(mask) < 2,
+    )
 
 
-def blend_texture(smooth_image: FloatImage, image: FloatImage, texture_share: float) -> FloatImage:
-    return smooth_image + np.float32(texture_share) * (image - smooth_image)
+def restore_shading(smooth_colors: FloatImage, colors: FloatImage, skin_mask: Mask) -> FloatImage:
+    """Undo the smoothing on skin, where it gives a soft highlight a sharp edge."""
+    weights = np.asarray(cv2.blur(skin_mask.astype(np.float32), (SKIN_FADE_WIDTH_PX,) * 2), np.float32)
+    return np.asarray(cv2.blendLinear(colors, smooth_colors, weights, 1 - weights), np.float32)
 
 
-def compute_line_sensitivity(texture: FloatImage) -> FloatImage:
-    """Return a gain that is low in wide areas of texture and away from the center. A small busy area is a feature."""
-    area_texture = np.minimum(texture, blur_image(texture, TEXTURE_AREA_SIGMA_PX))
-    gain = 1 - OFF_CENTER_PENALTY * (1 - compute_center_weights(texture.shape))
-    return np.asarray(gain / (BASE_RESPONSE + RESPONSE_PER_TEXTURE * area_texture), np.float32)
+def measure_area_texture(texture: FloatImage) -> FloatImage:
+    """Return the texture of wide areas only. A small busy area is a feature, such as an eye."""
+    return np.asarray(np.minimum(texture, cv2.blur(texture, (TEXTURE_AREA_WIDTH_PX,) * 2)), np.float32)

@@ -5,16 +5,17 @@ from scipy.ndimage import binary_closing, gaussian_filter1d
 
 from tintling.line_art.arrays import FloatImage, Floats, LabelImage, Mask, Points
 from tintling.line_art.photo.filters import blur_image
+from tintling.line_art.photo.gradients import multiply_channels
+from tintling.line_art.photo.segmentation import SEGMENT_SCALE
 from tintling.line_art.photo.strokes import (
+    compute_normals,
     extract_branches,
     join_branches,
+    resample_stroke,
     sample_stroke,
     smooth_stroke,
     split_stroke,
 )
-
-ANALYSIS_SCALE = 2
-"""Page units per pixel of the images that are segmented. Lengths in this module are in those pixels."""
 
 NEUTRAL_CHROMA = 0.3
 HUE_OFFSET_PX, LIGHTNESS_OFFSET_PX = 5, 2.5
@@ -31,9 +32,6 @@ SILHOUETTE_SIGMA_PX = 16
 MIN_SILHOUETTE_SUPPORT = 0.5
 MIN_SILHOUETTE_LENGTH_PX = 90
 MAX_SILHOUETTE_GAP_PX = 60
-STROKE_SIGMA_PX = 3
-DARK_SIDE_OFFSET_PX = 1.1
-DARK_SIDE_STEP = 0.1
 
 
 def trace_boundaries(labels: LabelImage | Mask) -> list[Points]:
@@ -49,28 +47,28 @@ class BoundaryTracer:
 
     def __init__(self, smooth_colors: FloatImage, line_mask: Mask) -> None:
         chroma = smooth_colors[..., 1:]
-        self._hue = blur_image(chroma / np.hypot(np.linalg.norm(chroma, axis=2, keepdims=True), NEUTRAL_CHROMA), 1.5)
+        self._hue = blur_image(chroma / np.sqrt(multiply_channels(chroma, chroma) + NEUTRAL_CHROMA**2)[..., None], 1.5)
         self._lightness = blur_image(smooth_colors[..., 0], 1)
         self._line_mask = line_mask
 
     def trace_segments(self, labels: LabelImage) -> list[tuple[Points, float]]:
-        """Return the supported boundaries in page units, each with its mean support."""
-        boundaries = [smooth_stroke(boundary, 2) for boundary in trace_boundaries(labels)]
+        """Return the supported boundaries, each with its mean support."""
+        boundaries = [enlarge_boundary(boundary) for boundary in trace_boundaries(labels)]
         return [
-            (self._transform_to_page(boundary), support)
+            (boundary, support)
             for boundary in boundaries
             if (support := self._measure_support(boundary).mean()) > MIN_SEGMENT_SUPPORT
         ]
 
     def trace_silhouette(self, subject_mask: Mask) -> tuple[list[Points], list[Points]]:
-        """Return the subject's whole outline and its supported stretches, in page units."""
+        """Return the subject's whole outline and its supported stretches."""
         outlines, supported_strokes = [], []
         for boundary in join_branches(trace_boundaries(subject_mask)):
-            outline = smooth_stroke(boundary, 2)
+            outline = enlarge_boundary(boundary)
             support = gaussian_filter1d(self._measure_support(outline), SILHOUETTE_SIGMA_PX)
             is_kept = binary_closing(support > MIN_SILHOUETTE_SUPPORT, np.ones(MAX_SILHOUETTE_GAP_PX), border_value=1)
-            outlines.append(self._transform_to_page(outline))
-            supported_strokes += split_stroke(outlines[-1], is_kept, MIN_SILHOUETTE_LENGTH_PX)
+            outlines.append(outline)
+            supported_strokes += split_stroke(outline, is_kept, MIN_SILHOUETTE_LENGTH_PX)
         return outlines, supported_strokes
 
     def _measure_support(self, boundary: Points) -> Floats:
@@ -81,16 +79,10 @@ class BoundaryTracer:
         roughness = np.minimum(abs(boundary - smooth_stroke(boundary, ROUGHNESS_SIGMA_PX)), MAX_ROUGHNESS_PX)
         return np.asarray(np.minimum(support, MAX_SUPPORT) - ROUGHNESS_PENALTY_PER_PX * roughness)
 
-    def _transform_to_page(self, boundary: Points) -> Points:
-        """Shift `boundary` to its dark side, where flow lines run, so that the two do not double each other."""
-        steps = measure_steps(self._lightness, boundary, LIGHTNESS_OFFSET_PX)
-        shifted = boundary - DARK_SIDE_OFFSET_PX * np.tanh(steps / DARK_SIDE_STEP) * compute_normals(boundary)
-        shifted[[0, -1]] = boundary[[0, -1]]
-        return (smooth_stroke(shifted, STROKE_SIGMA_PX) + 0.75 + 0.75j) * ANALYSIS_SCALE
 
-
-def compute_normals(stroke: Points) -> Points:
-    return np.asarray(1j * np.exp(1j * np.angle(np.gradient(stroke))))
+def enlarge_boundary(boundary: Points) -> Points:
+    """Convert `boundary` from the labels' pixels to the image's. It lies half a pixel past its label pixels."""
+    return resample_stroke((smooth_stroke(boundary, 1.8) + 0.8 + 0.8j) * SEGMENT_SCALE - 0.5 - 0.5j)
 
 
 def measure_steps(image: FloatImage, stroke: Points, offset_px: float) -> Floats:

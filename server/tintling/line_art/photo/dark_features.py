@@ -3,54 +3,90 @@
 import cv2
 import numpy as np
 
-from tintling.line_art.arrays import FloatImage, Mask
-from tintling.line_art.photo.filters import apply_morphology, blur_image, compute_distance_to
+from tintling.line_art.arrays import FloatImage, Mask, Points
+from tintling.line_art.photo.filters import apply_morphology, blur_image
+from tintling.line_art.photo.strokes import compute_normals, sample_stroke
 
-LIGHTNESS_THRESHOLDS = (0.1, 0.17, 0.25, 0.35, 0.45)
+NOISE_SIGMA_PX = 0.8
+LIGHTNESS_THRESHOLDS = (0.1, 0.17, 0.25, 0.35, 0.45, 0.55)
+OPENING_DIAMETER_PX = 5
 # Limits for the smallest and the largest feature; other areas are interpolated.
-AREAS_PX = (12, 300, 2200)
-MAX_ELONGATIONS = (2.0, 2.6, 1.4)
-MIN_CONTRASTS = (0.18, 0.12, 0.1)
-MIN_ELLIPSE_FILLS = (0.85, 0.88, 0.84)
-SURROUND_START_PX, SURROUND_END_PX = 3, 7
-SURROUND_PERCENTILE = 18
+AREAS_PX = (18, 300, 1000, 2400)
+MAX_ELONGATIONS = (2.2, 2.3, 1.9, 1.6)
+MIN_CONTRASTS = (0.18, 0.12, 0.12, 0.12)
+MAX_LIGHTNESSES = (0.38, 0.26, 0.09, 0.06)
+MIN_ELLIPSE_FILL = 0.87
+RIM_ANGLES_RADIANS = np.linspace(0, 2 * np.pi, 40)
+SURROUND_OFFSET_PX = 3.5
+SURROUND_RANK = 7
 LIGHTNESS_PENALTY = 1.3
+TEXTURE_PENALTY_PX = 60
+RING_OFFSET_PX, RING_OFFSET_PER_RADIUS = 4, 0.6
+MAX_RING_DEVIATION = 0.3
 
 
-def find_dark_features(lightness: FloatImage) -> Mask:
-    """Return the oval spots that are darker than all of their surroundings, each at its most distinct threshold."""
-    lightness = blur_image(lightness, 0.8)
-    candidates = []
-    for threshold in LIGHTNESS_THRESHOLDS:
-        dark_mask = apply_morphology((lightness < threshold).view(np.uint8), cv2.MORPH_OPEN, 5)
-        _, labels, stats, _ = cv2.connectedComponentsWithStats(dark_mask, connectivity=4)
-        for label, (left, top, width, height, area) in enumerate(stats.tolist()):
-            if not AREAS_PX[0] <= area <= AREAS_PX[-1]:
-                continue
-            margin = SURROUND_END_PX
-            window = np.s_[max(top - margin, 0) : top + height + margin, max(left - margin, 0) : left + width + margin]
-            spot = labels[window] == label
-            if is_oval(spot):
-                candidates.append((measure_contrast(lightness[window], spot), area, window, spot))
-    feature_mask = np.zeros(lightness.shape, np.bool_)
-    for contrast, area, window, spot in sorted(candidates, key=lambda candidate: -candidate[0]):
-        if contrast > np.interp(area, AREAS_PX, MIN_CONTRASTS) and not feature_mask[window][spot].any():
-            feature_mask[window] |= spot
-    return blur_image(feature_mask, 1.2) > 0.45
+def find_dark_features(colors: FloatImage, texture: FloatImage, search_mask: Mask) -> list[Points]:
+    """Return an ellipse for each oval spot that is darker than its surroundings, at its most distinct threshold."""
+    lightness = blur_image(colors[..., 0], NOISE_SIGMA_PX)
+    candidates = [
+        ellipse
+        for threshold in LIGHTNESS_THRESHOLDS
+        for ellipse, area in fit_ellipses(lightness < threshold)
+        if sample_stroke(search_mask, ellipse).all()
+        and is_distinct(lightness, texture, ellipse, area)
+        and has_even_surround(colors, ellipse)
+    ]
+    features: list[Points] = []
+    for ellipse in sorted(candidates, key=lambda candidate: -measure_contrast(lightness, candidate)):
+        if not any(is_overlapping(ellipse, feature) for feature in features):
+            features.append(ellipse)
+    return features
 
 
-def is_oval(spot: Mask) -> bool:
-    moments = cv2.moments(spot.view(np.uint8))
-    area = moments["m00"]
-    covariance = np.array([[moments["mu20"], moments["mu11"]], [moments["mu11"], moments["mu02"]]]) / area
-    minor_radius, major_radius = 2 * np.sqrt(np.linalg.eigvalsh(covariance))
-    is_compact = major_radius < np.interp(area, AREAS_PX, MAX_ELONGATIONS) * minor_radius
-    return bool(
-        is_compact and area > np.interp(area, AREAS_PX, MIN_ELLIPSE_FILLS) * np.pi * minor_radius * major_radius
-    )
+def fit_ellipses(mask: Mask) -> list[tuple[Points, float]]:
+    """Return the ellipse and the area of each component of `mask` that is oval and of a feature's size."""
+    opened = apply_morphology(mask.view(np.uint8), cv2.MORPH_OPEN, OPENING_DIAMETER_PX)
+    ellipses = []
+    for contour in cv2.findContours(opened, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)[0]:
+        moments = cv2.moments(contour)
+        area = moments["m00"]
+        if not AREAS_PX[0] <= area <= AREAS_PX[-1]:
+            continue
+        anisotropy = complex(moments["mu20"] - moments["mu02"], 2 * moments["mu11"])
+        major_radius, minor_radius = (
+            np.sqrt(2 * (moments["mu20"] + moments["mu02"] + sign * abs(anisotropy)) / area) for sign in (1, -1)
+        )
+        is_compact = major_radius < np.interp(area, AREAS_PX, MAX_ELONGATIONS) * minor_radius
+        if is_compact and area > MIN_ELLIPSE_FILL * np.pi * minor_radius * major_radius:
+            rim = major_radius * np.cos(RIM_ANGLES_RADIANS) + 1j * minor_radius * np.sin(RIM_ANGLES_RADIANS)
+            center = complex(moments["m10"], moments["m01"]) / area
+            ellipses.append((center + rim * np.exp(0.5j * np.angle(anisotropy)), area))
+    return ellipses
 
 
-def measure_contrast(lightness: FloatImage, spot: Mask) -> float:
-    distances = compute_distance_to(spot)
-    surround = lightness[(distances > SURROUND_START_PX) & (distances < SURROUND_END_PX)]
-    return float(np.percentile(surround, SURROUND_PERCENTILE) - LIGHTNESS_PENALTY * lightness[spot].mean())
+def is_distinct(lightness: FloatImage, texture: FloatImage, ellipse: Points, area: float) -> bool:
+    """Tell whether the spot is dark enough for its size, and has more contrast than a gap in fur."""
+    texture_contrast = TEXTURE_PENALTY_PX * sample_stroke(texture, ellipse).mean() / np.sqrt(area)
+    min_contrast = max(np.interp(area, AREAS_PX, MIN_CONTRASTS), texture_contrast)
+    is_dark = measure_inner_lightness(lightness, ellipse) < np.interp(area, AREAS_PX, MAX_LIGHTNESSES)
+    return bool(is_dark and measure_contrast(lightness, ellipse) > min_contrast)
+
+
+def has_even_surround(colors: FloatImage, ellipse: Points) -> bool:
+    """Tell a spot on one surface from a dark gap between several things."""
+    ring = ellipse - (RING_OFFSET_PX + RING_OFFSET_PER_RADIUS * ellipse.std()) * compute_normals(ellipse)
+    return bool(np.linalg.norm(sample_stroke(colors, ring).std(axis=0)) < MAX_RING_DEVIATION)
+
+
+def measure_inner_lightness(lightness: FloatImage, ellipse: Points) -> float:
+    return float(sample_stroke(lightness, (2 * ellipse + ellipse.mean()) / 3).mean())
+
+
+def measure_contrast(lightness: FloatImage, ellipse: Points) -> float:
+    """Compare the inside of `ellipse` with the darker side of its surroundings. A shadow fades out on one side."""
+    surround = np.sort(sample_stroke(lightness, ellipse - SURROUND_OFFSET_PX * compute_normals(ellipse)))
+    return float(surround[SURROUND_RANK] - LIGHTNESS_PENALTY * measure_inner_lightness(lightness, ellipse))
+
+
+def is_overlapping(first: Points, second: Points) -> bool:
+    return bool(abs(first.mean() - second.mean()) < first.std() + second.std())

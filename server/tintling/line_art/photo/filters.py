@@ -60,6 +60,11 @@ def select_components(mask: Mask, seed_mask: Mask, min_seed_count: int = 1) -> M
     return is_selected.take(labels)
 
 
+def select_widest_component(mask: Mask) -> Mask:
+    _, labels, stats, _ = cv2.connectedComponentsWithStats(mask.view(np.uint8))
+    return np.asarray(mask & (labels == np.argmax([0, *stats[1:, cv2.CC_STAT_WIDTH]])))
+
+
 def remove_small_components(mask: Mask, min_area_px: int) -> Mask:
     return select_components(mask, mask, min_area_px)
 

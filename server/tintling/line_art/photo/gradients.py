@@ -14,7 +14,8 @@ MAX_TEXTURE = 0.1
 
 def multiply_channels(first: FloatImage, second: FloatImage) -> FloatImage:
     """Return the dot product over the channels at each pixel."""
-    return np.asarray(np.einsum("ijk,ijk->ij", np.atleast_3d(first), np.atleast_3d(second)))
+    products = first * second
+    return products if products.ndim == 2 else np.asarray(products @ np.ones(products.shape[2], np.float32))
 
 
 def compute_structure_tensor(image: FloatImage, sigma_px: float) -> tuple[FloatImage, FloatImage, FloatImage]:

@@ -7,9 +7,12 @@ import numpy as np
 from skimage.segmentation import watershed
 
 from tintling.line_art.arrays import FloatImage, Floats, LabelImage, Mask
-from tintling.line_art.photo.filters import blur_image
+from tintling.line_art.photo.filters import blur_image, resize_array
 from tintling.line_art.photo.gradients import compute_edge_contrast
 from tintling.line_art.photo.tone import compute_center_weights
+
+SEGMENT_SCALE = 2
+"""Pixels of the image per pixel of the labels."""
 
 # Shading changes lightness inside one object, so hue counts for more.
 LAB_WEIGHTS = np.array([0.55, 1.5, 1.5], np.float32)
@@ -18,10 +21,11 @@ DETAIL_SHARE = 0.25
 FINE_SIGMA_PX, COARSE_SIGMA_PX = 1.2, 3
 COARSE_WEIGHT = 0.6
 FLAT_CONTRAST = 0.012
+BASIN_SIGMA_PX = 0.9
 # The values at which each factor of a merge's cost reaches one half.
 HALF_CONTRAST = 0.1
 HALF_CONTRAST_PER_TEXTURE = 3
-HALF_AREA_PX = 700
+HALF_AREA_PX = 175
 HALF_FEATURE_DISTANCE = 0.15
 
 
@@ -29,17 +33,21 @@ class Segmentation:
     """Watershed basins that merge greedily, the weakest border first."""
 
     def __init__(self, colors: FloatImage, smooth_colors: FloatImage, texture: FloatImage) -> None:
-        weighted_colors = smooth_colors * LAB_WEIGHTS
-        detail = DETAIL_SHARE * (colors - smooth_colors) * LAB_WEIGHTS
-        fine_contrast = compute_edge_contrast(weighted_colors + detail, FINE_SIGMA_PX)
-        contrast = fine_contrast + COARSE_WEIGHT * compute_edge_contrast(weighted_colors, COARSE_SIGMA_PX)
+        shape = (texture.shape[0] // SEGMENT_SCALE, texture.shape[1] // SEGMENT_SCALE)
+        texture = resize_array(texture, shape)
+        weighted_colors = resize_array(smooth_colors, shape) * LAB_WEIGHTS
+        detailed_colors = (smooth_colors + DETAIL_SHARE * (colors - smooth_colors)) * LAB_WEIGHTS
+        fine_contrast = resize_array(compute_edge_contrast(detailed_colors, FINE_SIGMA_PX), shape)
+        contrast = fine_contrast + COARSE_WEIGHT * compute_edge_contrast(
+            weighted_colors, COARSE_SIGMA_PX / SEGMENT_SCALE
+        )
         half_contrast = HALF_CONTRAST + HALF_CONTRAST_PER_TEXTURE * texture
         self.edge_strength = np.asarray(contrast / (contrast + half_contrast), np.float32)
         self.features: FloatImage = np.dstack([weighted_colors, TEXTURE_WEIGHT * np.sqrt(texture)])
 
-        self._basins: LabelImage = watershed(np.maximum(blur_image(fine_contrast, 1), FLAT_CONTRAST))
+        self._basins: LabelImage = watershed(np.maximum(blur_image(fine_contrast, BASIN_SIGMA_PX), FLAT_CONTRAST))
         self._basins -= self._basins.min()
-        center_weights = compute_center_weights(texture.shape)
+        center_weights = compute_center_weights(shape)
         self._areas: list[float] = np.bincount(self._basins.ravel(), center_weights.ravel()).tolist()
         self._means: list[list[float]] = average_by_label(self._basins, self.features).tolist()
         self._borders = measure_borders(self._basins, self.edge_strength)

@@ -1,10 +1,12 @@
 """Turn a line mask into center-line strokes, and draw strokes as a line mask."""
 
+import cmath
 from collections import defaultdict
 from typing import TypeAlias
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 from skimage.morphology import skeletonize
 
 from tintling.line_art.arrays import FloatImage, Floats, LabelImage, Mask, Points
@@ -113,20 +115,34 @@ def pair_branches(directed_branches: list[Points]) -> dict[int, int]:
 
 def compute_start_direction(stroke: Points) -> complex:
     """Return the unit vector along which `stroke` leaves its first point."""
-    offset = stroke[1 : DIRECTION_WINDOW_PX + 1].mean() - stroke[0]
-    return complex(np.exp(1j * np.angle(offset)))
+    start, *points = stroke[: DIRECTION_WINDOW_PX + 1].tolist()
+    return cmath.rect(1, cmath.phase(sum(points) / len(points) - start))
+
+
+def is_loop(stroke: Points) -> bool:
+    return bool(stroke[0] == stroke[-1])
+
+
+def compute_normals(stroke: Points) -> Points:
+    padded = np.concatenate([stroke[:1], stroke, stroke[-1:]])
+    return np.asarray(1j * np.sign(padded[2:] - padded[:-2]))
 
 
 def smooth_stroke(stroke: Points, sigma_px: float) -> Points:
     """Smooth `stroke`. An open stroke keeps its endpoints, and a loop stays closed and about as large."""
-    is_loop = stroke[0] == stroke[-1]
-    sigma_px = min(sigma_px, len(stroke) / (16 if is_loop else 6))
+    sigma_px = min(sigma_px, len(stroke) / (16 if is_loop(stroke) else 6))
     margin = min(int(3 * sigma_px) + 1, len(stroke) - 1)
     head, tail = stroke[1 : margin + 1], stroke[-margin - 1 : -1]
-    before, after = (tail, head) if is_loop else (2 * stroke[0] - head[::-1], 2 * stroke[-1] - tail[::-1])
+    before, after = (tail, head) if is_loop(stroke) else (2 * stroke[0] - head[::-1], 2 * stroke[-1] - tail[::-1])
     kernel = cv2.getGaussianKernel(2 * margin + 1, sigma_px).ravel()
     smoothed = np.convolve(np.concatenate([before, stroke, after]), kernel, mode="valid")
     return np.concatenate([stroke[:1], smoothed[1:-1], stroke[-1:]])
+
+
+def resample_stroke(stroke: Points) -> Points:
+    """Return `stroke` with its points about one pixel apart."""
+    distances = np.concatenate([[0], abs(stroke[1:] - stroke[:-1]).cumsum()])
+    return np.asarray(np.interp(np.arange(distances[-1] + 1), distances, stroke))
 
 
 def sample_stroke(image: FloatImage | LabelImage | Mask, stroke: Points) -> Floats:
@@ -136,16 +152,41 @@ def sample_stroke(image: FloatImage | LabelImage | Mask, stroke: Points) -> Floa
     return np.asarray(image[rows, columns], np.float64)
 
 
+def average_along_strokes(image: FloatImage | Mask, strokes: list[Points]) -> Floats:
+    """Return the mean of `image` along each of `strokes`."""
+    point_counts = np.array(list(map(len, strokes)), int)
+    samples = sample_stroke(image, np.concatenate([[], *strokes]))
+    return np.asarray(np.add.reduceat(samples, point_counts.cumsum() - point_counts) / point_counts)
+
+
+def find_runs(is_kept: Mask, min_length: int) -> list[slice]:
+    """Return the runs of at least `min_length` true values."""
+    padded = np.concatenate([[False], is_kept, [False]])
+    bounds = np.flatnonzero(padded[1:] != padded[:-1]).reshape(-1, 2).tolist()
+    return [slice(start, stop) for start, stop in bounds if stop - start >= min_length]
+
+
 def split_stroke(stroke: Points, is_kept: Mask, min_length_px: int) -> list[Points]:
     """Return the runs of at least `min_length_px` points for which `is_kept` is true."""
-    runs = np.flatnonzero(np.diff(is_kept, prepend=False, append=False)).reshape(-1, 2)
-    return [stroke[start:stop] for start, stop in runs if stop - start >= min_length_px]
+    return [stroke[run] for run in find_runs(is_kept, min_length_px)]
+
+
+def convert_to_polyline(stroke: Points) -> NDArray[np.int32]:
+    """Return the fixed-point coordinates that OpenCV draws with a shift of SUBPIXEL_BITS."""
+    return np.asarray(np.rint((stroke * 2**SUBPIXEL_BITS).view(np.float64)), np.int32).reshape(-1, 2)
 
 
 def draw_strokes(strokes: list[Points], shape: tuple[int, ...], width_px: int) -> Mask:
+    mask = np.zeros(shape[:2], np.bool_)
+    add_strokes(mask, strokes, width_px)
+    return mask
+
+
+def add_strokes(mask: Mask, strokes: list[Points], width_px: int) -> None:
+    cv2.polylines(mask.view(np.uint8), list(map(convert_to_polyline, strokes)), False, 1, width_px, shift=SUBPIXEL_BITS)
+
+
+def fill_loops(loops: list[Points], shape: tuple[int, ...]) -> Mask:
     canvas = np.zeros(shape[:2], np.uint8)
-    polylines = [
-        (np.column_stack([stroke.real, stroke.imag]) * 2**SUBPIXEL_BITS).round().astype(np.int32) for stroke in strokes
-    ]
-    cv2.polylines(canvas, polylines, False, 1, width_px, cv2.LINE_8, SUBPIXEL_BITS)
+    cv2.fillPoly(canvas, list(map(convert_to_polyline, loops)), 1, shift=SUBPIXEL_BITS)
     return canvas.view(np.bool_)

@@ -6,7 +6,13 @@ from scipy.sparse.csgraph import breadth_first_order, maximum_flow
 from scipy.spatial.distance import cdist
 
 from tintling.line_art.arrays import FloatImage, Floats, Mask
-from tintling.line_art.photo.filters import blur_image, fill_small_holes, remove_small_components
+from tintling.line_art.photo.filters import (
+    blur_image,
+    fill_small_holes,
+    remove_small_components,
+    resize_array,
+    resize_mask,
+)
 from tintling.line_art.photo.gradients import compute_edge_contrast
 from tintling.line_art.photo.segmentation import Segmentation, average_by_label, measure_borders
 from tintling.line_art.photo.tone import compute_center_weights
@@ -16,36 +22,42 @@ ITERATION_COUNT = 3
 CENTER_SIGMA = 0.22
 FEATURE_SIGMA = 0.07
 MIN_SIMILARITY = 0.001
+NEUTRAL_CHROMA = 0.2
+MIN_GREENNESS, FULL_GREENNESS = 0.12, 0.3
+MIN_GREEN_EDGE_SHARE, FULL_GREEN_EDGE_SHARE = 0.05, 0.2
 # Subjects often reach the bottom of a photo, so that edge says less about the background.
 BOTTOM_EDGE_WEIGHT = 0.4
 # Evidence per pixel of area, as a log-likelihood ratio.
 MAX_COLOR_EVIDENCE = 2.5
 CENTER_EVIDENCE = 1.6
 PERSON_EVIDENCE = 4
+VEGETATION_EVIDENCE = 2
 TIGHT_SUBJECT_EVIDENCE = 0.7
 # Costs per pixel of length.
-PHOTO_EDGE_COST = 14
-MIN_CUT_COST, MAX_CUT_COST = 2, 90
+PHOTO_EDGE_COST = 7
+MIN_CUT_COST, MAX_CUT_COST = 1, 45
 CUT_STRENGTH_SCALE = 0.38
 
 MIN_PART_SHARE = 0.12
-MIN_HOLE_AREA_PX = 800
+MIN_HOLE_AREA_PX = 200
 
 
 class SubjectFinder:
     """Starts from the sharp segments near the center, against those on the photo's edges, and refines both."""
 
-    def __init__(self, segmentation: Segmentation, colors: FloatImage, person_mask: Mask) -> None:
+    def __init__(self, segmentation: Segmentation, lightness: FloatImage, person_mask: Mask) -> None:
         labels = self._labels = segmentation.merge_segments(min_segment_count=SEGMENT_COUNT)
         self._areas = np.bincount(labels.ravel())
         count = len(self._areas)
         side_lengths = np.bincount(np.concatenate([labels[0], labels[:, 0], labels[:, -1]]), minlength=count)
         self._edge_lengths = side_lengths + BOTTOM_EDGE_WEIGHT * np.bincount(labels[-1], minlength=count)
         self._centrality = average_by_label(labels, compute_center_weights(labels.shape, CENTER_SIGMA))[:, 0]
-        self._sharpness = average_by_label(labels, blur_image(compute_edge_contrast(colors, 0.7), 6))[:, 0]
-        self._person_shares = average_by_label(labels, person_mask)[:, 0]
+        fine_contrast = resize_array(compute_edge_contrast(lightness, 0.7), labels.shape)
+        self._sharpness = average_by_label(labels, blur_image(fine_contrast, 3))[:, 0]
+        self._person_shares = average_by_label(labels, resize_mask(person_mask, labels.shape))[:, 0]
         means = average_by_label(labels, segmentation.features)
         self._similarities = np.exp(-cdist(means, means, "sqeuclidean") / (2 * FEATURE_SIGMA**2)) + MIN_SIMILARITY
+        self._vegetation_shares = estimate_vegetation(means[:, 1], means[:, 2], self._edge_lengths)
         self._cut_costs = np.zeros((count, count))
         for label, borders in enumerate(measure_borders(labels, segmentation.edge_strength)):
             for neighbor, (total_strength, length) in borders.items():
@@ -62,6 +74,7 @@ class SubjectFinder:
 
     def _cut_subject(self, min_evidence: float) -> Mask:
         prior = CENTER_EVIDENCE * (np.sqrt(self._centrality) - 0.5) + PERSON_EVIDENCE * self._person_shares
+        prior -= VEGETATION_EVIDENCE * self._vegetation_shares
         area_shares = self._areas / self._areas.sum()
         edge_shares = self._edge_lengths / self._edge_lengths.sum()
         subject_weights = area_shares * self._centrality**2 * np.sqrt(self._sharpness)
@@ -76,13 +89,21 @@ class SubjectFinder:
             background_weights = area_shares * ~is_subject + min_evidence / 3 * edge_shares
         mask = is_subject.take(self._labels)
         mask = remove_small_components(mask, int(MIN_PART_SHARE * mask.sum()) + 1)
-        return blur_image(fill_small_holes(mask, MIN_HOLE_AREA_PX), 1.5) > 0.5
+        return blur_image(fill_small_holes(mask, MIN_HOLE_AREA_PX), 0.8) > 0.5
 
     def _compare_colors(self, subject_weights: Floats, background_weights: Floats) -> Floats:
         subject_likelihoods = self._similarities @ subject_weights / subject_weights.sum()
         background_likelihoods = self._similarities @ background_weights / background_weights.sum()
         log_ratios = np.log(subject_likelihoods / background_likelihoods)
         return np.asarray(np.clip(log_ratios, -MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE))
+
+
+def estimate_vegetation(redness: Floats, yellowness: Floats, edge_lengths: Floats) -> Floats:
+    """Rate each segment from 0 to 1. Green is grass or leaves, in sun or shade, if the photo's edges are green too."""
+    greenness = -redness / np.sqrt(redness**2 + yellowness**2 + NEUTRAL_CHROMA**2) * (yellowness > 0)
+    green_shares = np.interp(greenness, (MIN_GREENNESS, FULL_GREENNESS), (0, 1))
+    edge_share = np.average(green_shares, weights=edge_lengths)
+    return np.asarray(green_shares * np.interp(edge_share, (MIN_GREEN_EDGE_SHARE, FULL_GREEN_EDGE_SHARE), (0, 1)))
 
 
 def count_touched_sides(mask: Mask) -> int:
