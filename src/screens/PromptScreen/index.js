@@ -11,6 +11,7 @@ import { TextField } from '../../components/TextField';
 import { UsageLabel } from '../../components/UsageLabel';
 import { VoiceButton } from '../../components/VoiceButton';
 import { MAX_PROMPT_LENGTH } from '../../constants/limits';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { IdeaChips } from './components/IdeaChips';
 import { usePromptForm } from './usePromptForm';
 
@@ -18,10 +19,12 @@ import { usePromptForm } from './usePromptForm';
 export function PromptScreen({ route }) {
   const { t } = useTranslation('prompt');
   const { control, prompt, options, setPrompt, appendTranscript, updateOptions, submitPrompt } = usePromptForm();
+  const isWide = useIsWideWindow();
 
   return (
     <Screen
       header={<ScreenHeader title={t('title')} />}
+      contentStyle={isWide && styles.wideContent}
       footer={
         <>
           <UsageLabel />
@@ -40,7 +43,7 @@ export function PromptScreen({ route }) {
           multiline
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          inputStyle={styles.input}
+          inputStyle={[styles.input, isWide && styles.wideInput]}
           accessory={<VoiceButton startsRecording={route.params?.startsRecording} onTranscript={appendTranscript} />}
         />
         <IdeaChips prompt={prompt} onChange={setPrompt} />
@@ -52,4 +55,9 @@ export function PromptScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ idea: { gap: 10 }, input: { minHeight: 88, fontSize: 22 } });
+const styles = StyleSheet.create({
+  idea: { gap: 10 },
+  input: { minHeight: 88, fontSize: 22 },
+  wideContent: { justifyContent: 'center', gap: 32 },
+  wideInput: { minHeight: 160, fontSize: 28 },
+});

@@ -13,6 +13,7 @@ import { SAMPLE_ART } from '../../../constants/illustrations';
 import { FREE_DAILY_LIMIT } from '../../../constants/limits';
 import { theme } from '../../../constants/theme';
 import { useIsPro } from '../../../hooks/useIsPro';
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 
 function RemainingCount() {
   const { remainingCount } = useUsage();
@@ -29,7 +30,8 @@ function RemainingCount() {
 
 function SamplePictures() {
   const { width } = useWindowDimensions();
-  if (width < theme.maxContentWidth) {
+  const isWide = useIsWideWindow();
+  if (!isWide) {
     return (
       <PictureFrame
         source={SAMPLE_ART.dragon.colored}
