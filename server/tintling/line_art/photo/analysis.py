@@ -17,7 +17,7 @@ from tintling.line_art.photo.scale import compute_analysis_shape
 from tintling.line_art.photo.segmentation import Segmentation
 from tintling.line_art.photo.smoothing import remove_texture
 from tintling.line_art.photo.strokes import draw_strokes
-from tintling.line_art.photo.subject import SubjectFinder, count_touched_sides
+from tintling.line_art.photo.subject import SubjectFinder, count_touched_sides, find_attached_parts
 from tintling.line_art.photo.tone import normalize_colors
 
 TEXTURE_AREA_WIDTH_PX = 91
@@ -28,6 +28,7 @@ OUTLINE_ZONE_WIDTH_PX = 8
 SUBJECT_MARGIN_PX = 4
 SUBJECT_NOTCH_RADIUS_PX = 20
 MIN_SUPPORTED_OUTLINE_SHARE = 0.8
+MIN_SUBJECT_SHARE = 0.06
 MAX_MERGE_COST = 0.22
 
 
@@ -73,8 +74,10 @@ def analyze_photo(image: RgbImage) -> PhotoAnalysis:
     line_mask = draw_strokes(
         [curve.points for curve in curves if curve.salience > MIN_SUPPORTING_SALIENCE], colors.shape, 1
     )
-    tracer = BoundaryTracer(smooth_colors, dilate_mask(line_mask, SUPPORT_RADIUS_PX))
-    subject = trace_subject(segment_mask, tracer, colors.shape)
+    line_mask = dilate_mask(line_mask, SUPPORT_RADIUS_PX)
+    tracer = BoundaryTracer(smooth_colors, line_mask)
+    subject = trace_subject(segment_mask, tracer, line_mask)
+    feature_area = close_notches(resize_mask(segment_mask, colors.shape))
     return PhotoAnalysis(
         curves=curves,
         boundaries=tracer.trace_segments(segmentation.merge_segments(max_cost=MAX_MERGE_COST)),
@@ -82,23 +85,27 @@ def analyze_photo(image: RgbImage) -> PhotoAnalysis:
         subject=subject,
         portraits=portraits,
         dark_features=find_dark_features(
-            colors, area_texture, subject.mask & ~portraits.face_mask & ~portraits.skin_mask
+            colors, area_texture, feature_area & ~portraits.face_mask & ~portraits.skin_mask
         ),
     )
 
 
-def trace_subject(segment_mask: Mask, tracer: BoundaryTracer, shape: tuple[int, ...]) -> Subject:
+def trace_subject(segment_mask: Mask, tracer: BoundaryTracer, line_mask: Mask) -> Subject:
     outline, silhouette = tracer.trace_silhouette(segment_mask)
     is_outline_supported = sum(map(len, silhouette)) > MIN_SUPPORTED_OUTLINE_SHARE * sum(map(len, outline))
-    mask = resize_mask(segment_mask, shape)
+    mask = resize_mask(segment_mask, line_mask.shape)
     return Subject(
-        # A notch in the outline is often a part that has the background's color, such as a muzzle or a wheel.
-        mask=erode_mask(dilate_mask(mask, SUBJECT_NOTCH_RADIUS_PX + SUBJECT_MARGIN_PX), SUBJECT_NOTCH_RADIUS_PX),
+        mask=close_notches(mask | find_attached_parts(mask, line_mask)),
         outline=outline,
-        outline_mask=draw_strokes(outline, shape, OUTLINE_ZONE_WIDTH_PX),
+        outline_mask=draw_strokes(outline, mask.shape, OUTLINE_ZONE_WIDTH_PX),
         silhouette=silhouette,
-        is_separable=is_outline_supported and count_touched_sides(mask) < 2,
+        is_separable=is_outline_supported and count_touched_sides(mask) < 2 and bool(mask.mean() > MIN_SUBJECT_SHARE),
     )
+
+
+def close_notches(mask: Mask) -> Mask:
+    """A notch in the outline is often a part that has the background's color, such as a muzzle or a wheel."""
+    return erode_mask(dilate_mask(mask, SUBJECT_NOTCH_RADIUS_PX + SUBJECT_MARGIN_PX), SUBJECT_NOTCH_RADIUS_PX)
 
 
 def restore_shading(smooth_colors: FloatImage, colors: FloatImage, skin_mask: Mask) -> FloatImage:

@@ -27,6 +27,7 @@ CONTRASTS, WIDTH_SHARES = (0, 0.8), (0.6, 1.4)
 MIN_MOUTH_WIDTH, MAX_MOUTH_WIDTH = 0.2, 0.46
 UPPER_LIP_PROFILE = np.cos(np.pi / 2 * POSITIONS) ** 1.3 - 0.2 * np.exp(-((POSITIONS / 0.16) ** 2))
 UPPER_LIP_THICKNESSES = np.linspace(0.025, 0.075, 11)
+MAX_UPPER_LIP_HEIGHT = 0.08
 LOWER_LIP_PROFILE = 1 - abs(POSITIONS) ** 2.4
 LOWER_LIP_DEPTHS = np.linspace(0.045, 0.15, 22)
 LIP_EDGE_OFFSET = 0.01
@@ -67,7 +68,7 @@ def find_eye(tone: FloatImage, face: Face, side: int) -> complex:
 
 
 def fit_lips(tone: FloatImage, line_mask: Mask, face: Face) -> Points | None:
-    """Return a loop around the lips, or None if the widest mark in `line_mask` does not have a mouth's width."""
+    """Return a loop around the lips, or None if the widest mark in `line_mask` does not have a mouth's shape."""
     mouth_mask = select_widest_component(line_mask)
     columns = np.flatnonzero(mouth_mask.any(axis=0))
     if not MIN_MOUTH_WIDTH < len(columns) / face.size < MAX_MOUTH_WIDTH:
@@ -80,6 +81,10 @@ def fit_lips(tone: FloatImage, line_mask: Mask, face: Face) -> Points | None:
     heights = np.percentile(middle_heights, MOUTH_TOP_PERCENTILE) + UPPER_LIP_THICKNESSES
     upper_edges = chord + upward * np.outer(heights, UPPER_LIP_PROFILE / UPPER_LIP_PROFILE.max())
     above, below = (sample_stroke(tone, upper_edges + sign * LIP_EDGE_OFFSET * upward) for sign in (1, -1))
+    upper_index = (above - below).mean(axis=1).argmax()
+    if heights[upper_index] > MAX_UPPER_LIP_HEIGHT:
+        return None
+
     lower_edges = chord - upward * np.outer(LOWER_LIP_DEPTHS, LOWER_LIP_PROFILE)
     ink_shares = sample_stroke(blur_image(line_mask, NOISE_SIGMA * face.size), lower_edges).mean(axis=1)
-    return np.append(upper_edges[(above - below).mean(axis=1).argmax()], lower_edges[ink_shares.argmax(), -2::-1])
+    return np.append(upper_edges[upper_index], lower_edges[ink_shares.argmax(), -2::-1])

@@ -22,7 +22,7 @@ from tintling.line_art.photo.strokes import (
 )
 from tintling.line_art.photo.styles import TraceStyle
 
-MIN_SKIN_SALIENCE = 40
+MIN_SKIN_SALIENCE, MIN_LOOSE_SKIN_SALIENCE = 40, 100
 MIN_PROTRUSION_SALIENCE = 60
 MAX_PROTRUSION_LENGTH_PX = 45
 BACKGROUND_SUPPORT_MARGIN = 0.25
@@ -53,6 +53,7 @@ def select_strokes(analysis: PhotoAnalysis, style: TraceStyle) -> list[Points]:
     strokes = bridge_strokes(strokes)
     if is_isolated:
         strokes = trim_to_subject(strokes, subject.mask)
+    min_saliences[portraits.skin_mask] = MIN_LOOSE_SKIN_SALIENCE
     strokes = remove_loose_strokes(strokes + portraits.outlines, min_saliences * ~subject.outline_mask)
     strokes = remove_small_groups(strokes, min_saliences)
     # Pruning can reopen the outline.

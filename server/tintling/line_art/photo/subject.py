@@ -8,10 +8,14 @@ from scipy.spatial.distance import cdist
 from tintling.line_art.arrays import FloatImage, Floats, Mask
 from tintling.line_art.photo.filters import (
     blur_image,
+    compute_distance_to,
+    dilate_mask,
     fill_small_holes,
+    open_mask,
     remove_small_components,
     resize_array,
     resize_mask,
+    select_components,
 )
 from tintling.line_art.photo.gradients import compute_edge_contrast
 from tintling.line_art.photo.segmentation import Segmentation, average_by_label, measure_borders
@@ -40,6 +44,9 @@ CUT_STRENGTH_SCALE = 0.38
 
 MIN_PART_SHARE = 0.12
 MIN_HOLE_AREA_PX = 200
+MAX_PART_AREA_PX = 700
+MIN_PART_RADIUS_PX, MAX_PART_LENGTH_PX = 3.5, 40
+PART_GAP_RADIUS_PX, PART_MARGIN_PX = 2, 8
 
 
 class SubjectFinder:
@@ -104,6 +111,18 @@ def estimate_vegetation(redness: Floats, yellowness: Floats, edge_lengths: Float
     green_shares = np.interp(greenness, (MIN_GREENNESS, FULL_GREENNESS), (0, 1))
     edge_share = np.average(green_shares, weights=edge_lengths)
     return np.asarray(green_shares * np.interp(edge_share, (MIN_GREEN_EDGE_SHARE, FULL_GREEN_EDGE_SHARE), (0, 1)))
+
+
+def find_attached_parts(subject_mask: Mask, line_mask: Mask) -> Mask:
+    """Return the small shapes that lines enclose against the subject. The cut often misses a hat, an ear or a shoe."""
+    walls = dilate_mask(subject_mask | line_mask, PART_GAP_RADIUS_PX)
+    enclosed_mask = fill_small_holes(walls, MAX_PART_AREA_PX) & ~walls
+    distances = compute_distance_to(subject_mask)
+    parts = select_components(
+        enclosed_mask, open_mask(enclosed_mask, MIN_PART_RADIUS_PX) & (distances <= PART_MARGIN_PX)
+    )
+    parts &= ~select_components(parts, distances > MAX_PART_LENGTH_PX)
+    return dilate_mask(parts, PART_MARGIN_PX)
 
 
 def count_touched_sides(mask: Mask) -> int:
