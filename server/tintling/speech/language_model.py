@@ -2,19 +2,19 @@
 
 import heapq
 import math
-from collections import Counter, defaultdict
+from collections import defaultdict
 from dataclasses import dataclass
-from itertools import pairwise
 from pathlib import Path
 
+import numpy as np
 from pocketsphinx import Config, LogMath, NGramModel
 
-from tintling.speech.prompt_corpus import CORPUS_DIRECTORY, generate_sentences
+from tintling.speech.bigrams import SENTENCE_END, SENTENCE_START, CorpusModel, estimate_corpus_model
+from tintling.speech.prompt_corpus import CORPUS_DIRECTORY, generate_sentences, load_word_classes
 
-SENTENCE_START, SENTENCE_END = "<s>", "</s>"
 GENERAL_WORD_COUNT = 12_000
 GENERAL_ENGLISH_SHARE = 0.5
-BACKOFF_SHARE = 0.3
+BACKOFF_SHARE = 0.2
 
 
 @dataclass(frozen=True)
@@ -25,14 +25,10 @@ class PromptModel:
 
 def build_prompt_model() -> PromptModel:
     dictionary_entries = load_dictionary_entries()
-    bigram_counts = Counter(
-        bigram
-        for sentence in generate_sentences()
-        for bigram in pairwise([SENTENCE_START, *sentence.split(), SENTENCE_END])
-    )
-    unigrams = estimate_unigrams(bigram_counts, load_general_unigrams(list(dictionary_entries)))
+    corpus_model = estimate_corpus_model(generate_sentences(), load_word_classes())
+    unigrams = mix_unigrams(corpus_model, load_general_unigrams(list(dictionary_entries)))
     return PromptModel(
-        arpa_text=format_arpa(unigrams, estimate_bigrams(bigram_counts, unigrams)),
+        arpa_text=format_arpa(unigrams, format_bigrams(corpus_model, unigrams)),
         dictionary_text="".join(dictionary_entries[word] for word in unigrams if word != SENTENCE_END),
     )
 
@@ -54,34 +50,38 @@ def load_general_unigrams(words: list[str]) -> dict[str, float]:
     return {word: log_math.exp(log_probability) for log_probability, word in common_words}
 
 
-def estimate_unigrams(bigram_counts: Counter[tuple[str, str]], general_unigrams: dict[str, float]) -> dict[str, float]:
+def mix_unigrams(corpus_model: CorpusModel, general_unigrams: dict[str, float]) -> dict[str, float]:
     unigrams = {word: GENERAL_ENGLISH_SHARE * probability for word, probability in general_unigrams.items()}
-    probability_per_count = (1 - GENERAL_ENGLISH_SHARE) / bigram_counts.total()
-    for (_, word), count in bigram_counts.items():
-        unigrams[word] = unigrams.get(word, 0) + count * probability_per_count
+    for word, probability in zip(corpus_model.words, corpus_model.unigrams.tolist(), strict=True):
+        if word != SENTENCE_START:
+            unigrams[word] = unigrams.get(word, 0) + (1 - GENERAL_ENGLISH_SHARE) * probability
     return unigrams
 
 
-def estimate_bigrams(
-    bigram_counts: Counter[tuple[str, str]], unigrams: dict[str, float]
-) -> dict[tuple[str, str], float]:
-    history_counts: Counter[str] = Counter()
-    for (history, _), count in bigram_counts.items():
-        history_counts[history] += count
-    return {
-        (history, word): (1 - BACKOFF_SHARE) * count / history_counts[history] + BACKOFF_SHARE * unigrams[word]
-        for (history, word), count in bigram_counts.items()
-    }
+def format_bigrams(corpus_model: CorpusModel, unigrams: dict[str, float]) -> str:
+    """Return an ARPA line for each bigram that is at least twice as likely as backing off would make it."""
+    words = corpus_model.words
+    backoff_probabilities = BACKOFF_SHARE * np.array([unigrams.get(word, 0) for word in words])
+    sections = []
+    for history, bigrams in zip(words, corpus_model.bigrams, strict=True):
+        probabilities = (1 - BACKOFF_SHARE) * bigrams + backoff_probabilities
+        indices = np.flatnonzero(probabilities > 2 * backoff_probabilities)
+        entries = zip(indices.tolist(), np.log10(probabilities[indices]).tolist(), strict=True)
+        sections.append(
+            "".join(f"{log_probability:.3f} {history} {words[index]}\n" for index, log_probability in entries)
+        )
+    return "".join(sections)
 
 
-def format_arpa(unigrams: dict[str, float], bigrams: dict[tuple[str, str], float]) -> str:
-    backoff = f"{math.log10(BACKOFF_SHARE):.4f}"
+def format_arpa(unigrams: dict[str, float], bigram_text: str) -> str:
+    backoff = f"{math.log10(BACKOFF_SHARE):.3f}"
+    bigram_count = bigram_text.count("\n")
     lines = [
-        f"\\data\\\nngram 1={len(unigrams) + 1}\nngram 2={len(bigrams)}",
+        f"\\data\\\nngram 1={len(unigrams) + 1}\nngram 2={bigram_count}",
         f"\n\\1-grams:\n-99 {SENTENCE_START} {backoff}",
-        *(f"{math.log10(probability):.4f} {word} {backoff}" for word, probability in unigrams.items()),
+        *(f"{math.log10(probability):.3f} {word} {backoff}" for word, probability in unigrams.items()),
         "\n\\2-grams:",
-        *(f"{math.log10(probability):.4f} {history} {word}" for (history, word), probability in bigrams.items()),
-        "\n\\end\\\n",
+        bigram_text,
+        "\\end\\\n",
     ]
     return "\n".join(lines)

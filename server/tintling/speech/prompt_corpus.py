@@ -3,11 +3,13 @@
 import random
 import re
 import tomllib
+from collections import defaultdict
 from pathlib import Path
 
 CORPUS_DIRECTORY = Path(__file__).parent / "corpus"
 SENTENCE_COUNT = 20_000
 RANDOM_SEED = 0
+MIN_CLASS_SLOT_SIZE = 16
 SLOT_PATTERN = re.compile(r"\{(\w+)\}")
 ARTICLE_BEFORE_VOWEL_PATTERN = re.compile(r"\ba (?=[aeio]|u(?!ni|ku))")
 
@@ -18,6 +20,19 @@ def load_slots() -> dict[str, list[str]]:
         name: [" ".join(phrase.split()) for phrase in phrases.split(",")]
         for path in CORPUS_DIRECTORY.glob("*.toml")
         for name, phrases in tomllib.loads(path.read_text()).items()
+    }
+
+
+def load_word_classes() -> dict[str, str]:
+    """Name the class of each word that fills a large slot. Words of one class share their slots and article."""
+    slot_names: dict[str, list[str]] = defaultdict(list)
+    for name, phrases in sorted(load_slots().items()):
+        if len(phrases) >= MIN_CLASS_SLOT_SIZE:
+            for word in filter(str.isalpha, set(phrases)):
+                slot_names[word].append(name)
+    return {
+        word: " ".join(["an" if ARTICLE_BEFORE_VOWEL_PATTERN.match(f"a {word}") else "a", *names])
+        for word, names in slot_names.items()
     }
 
 

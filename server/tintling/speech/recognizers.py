@@ -11,9 +11,6 @@ from pocketsphinx import Decoder
 from tintling.speech.decoding import SAMPLE_RATE_HZ
 from tintling.speech.language_model import build_prompt_model
 
-# One search pass, with about the language weight that pocketsphinx gives its second and third.
-SEARCH_OPTIONS = {"fwdflat": False, "bestpath": False, "lw": 9.0}
-
 
 def recognize_with_pocketsphinx(pcm: bytes, decoder: Decoder) -> str:
     # The noise estimate would otherwise carry over from the previous user's recording.
@@ -33,7 +30,8 @@ def load_prompt_decoder() -> Decoder:
         arpa_path, dictionary_path = Path(directory, "prompts.arpa"), Path(directory, "prompts.dict")
         arpa_path.write_text(model.arpa_text)
         dictionary_path.write_text(model.dictionary_text)
-        return Decoder(lm=str(arpa_path), dict=str(dictionary_path), loglevel="FATAL", **SEARCH_OPTIONS)
+        # The third search pass, over the word lattice, does not lower the error rate of this model.
+        return Decoder(lm=str(arpa_path), dict=str(dictionary_path), loglevel="FATAL", bestpath=False)
 
 
 def recognize_with_vosk(pcm: bytes, model: vosk.Model) -> str:
