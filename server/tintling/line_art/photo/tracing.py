@@ -10,6 +10,7 @@ from tintling.line_art.photo.analysis import PhotoAnalysis, analyze_photo
 from tintling.line_art.photo.junctions import extend_stroke, find_extensions
 from tintling.line_art.photo.pen import compute_taper, paint_dark_feature, paint_stroke, remove_jitter
 from tintling.line_art.photo.scale import convert_to_page_units
+from tintling.line_art.photo.sealing import seal_outline
 from tintling.line_art.photo.selection import select_strokes
 from tintling.line_art.photo.strokes import is_loop, resample_stroke, sample_stroke
 from tintling.line_art.photo.styles import TRACE_STYLES, TraceStyle
@@ -50,6 +51,8 @@ def draw_variant(analysis: PhotoAnalysis, style: TraceStyle) -> Mask:
         paint_stroke(line_mask, convert_to_page_units(points), widths_px)
     for ellipse in analysis.dark_features:
         paint_dark_feature(line_mask, convert_to_page_units(ellipse))
+    if analysis.subject.is_separable:
+        return seal_outline(line_mask, list(map(convert_to_page_units, analysis.subject.outline)))
     return line_mask
 
 
