@@ -4,7 +4,7 @@ import { theme } from '../constants/theme';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
-/** A round icon button. `variant` is `card`, `control`, `primary` or `plain`. */
+/** A round icon button. `variant` is `card`, `floating` (above a canvas), `control`, `primary` or `plain`. */
 export function IconButton({ icon, iconSize = 22, variant = 'card', isDisabled = false, style, ...pressableProps }) {
   const enabledColor = variant === 'primary' ? 'textInverse' : 'text';
   return (
@@ -23,6 +23,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   card: { backgroundColor: theme.colors.card, ...theme.shadows.card },
+  floating: {
+    backgroundColor: theme.colors.card,
+    borderWidth: 1,
+    borderColor: theme.colors.borderStrong,
+    ...theme.shadows.card,
+  },
   control: { backgroundColor: theme.colors.control },
   primary: { backgroundColor: theme.colors.text },
 });

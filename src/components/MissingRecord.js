@@ -5,7 +5,7 @@ import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
-/** Replaces a screen whose record was deleted while it was open. `namespace` is `characters` or `stories`. */
+/** Replaces a screen whose record was deleted while it was open. `namespace` is `characters`, `stories` or `studio`. */
 export function MissingRecord({ namespace }) {
   const { t } = useTranslation(namespace);
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ export function MissingRecord({ namespace }) {
         illustration="emptySearch"
         title={t('missing.title')}
         message={t('missing.message')}
-        action={{ label: t('common:ok'), onPress: navigation.goBack }}
+        action={{ label: t('common:goBack'), onPress: navigation.goBack }}
       />
     </Screen>
   );

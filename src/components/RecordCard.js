@@ -5,20 +5,9 @@ import { theme } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { PressableScale } from './PressableScale';
-import { SelectionMark } from './SelectionMark';
+import { SelectionNumber } from './SelectionNumber';
 import { SelectionRing } from './SelectionRing';
 import { SyncBadge } from './SyncBadge';
-
-function SelectionNumber({ selectionIndex }) {
-  if (selectionIndex < 0) return <SelectionMark isSelected={false} style={styles.mark} />;
-  return (
-    <View style={[styles.mark, styles.number]}>
-      <AppText variant="captionBold" color="textInverse">
-        {selectionIndex + 1}
-      </AppText>
-    </View>
-  );
-}
 
 /**
  * The grid card of an artwork, character or story, with `children` as its picture. With `selectedIds` it is a checkbox
@@ -38,11 +27,11 @@ export function RecordCard({ record, title, subtitle, width, selectedIds, onOpen
         {...pressableProps}
       >
         {children}
-        <View style={[styles.footer, !selectedIds && styles.footerWithMenu]}>
+        <View style={styles.footer}>
           <AppText variant="label" numberOfLines={1}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
             {subtitle}
           </AppText>
         </View>
@@ -68,17 +57,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: theme.radii.card, backgroundColor: theme.colors.card, ...theme.shadows.card },
   content: { borderRadius: theme.radii.card, overflow: 'hidden' },
   footer: { paddingHorizontal: 12, paddingTop: 9, paddingBottom: 11 },
-  footerWithMenu: { paddingRight: 34 },
-  menuButton: { position: 'absolute', right: -2, bottom: 7 },
+  subtitle: { marginRight: 22 },
+  menuButton: { position: 'absolute', right: 0, bottom: -2 },
   syncBadge: { position: 'absolute', top: 8, right: 8 },
-  mark: { position: 'absolute', top: 8, left: 8 },
-  number: {
-    minWidth: 26,
-    minHeight: 26,
-    paddingHorizontal: 6,
-    borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors.text,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

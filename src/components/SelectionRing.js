@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../constants/theme';
 
-const RING_OFFSET = 5;
+const RING_OFFSET = 4;
 
 /** The outline around a selected card. It is positioned outside its parent and does not affect layout. */
 export function SelectionRing() {

@@ -82,21 +82,22 @@ function CharacterDetails({ character, navigation }) {
       header={<ScreenHeader accessory={menuButton} />}
       footer={footer}
     >
-      <CharacterProfile character={character} onPressPortrait={sheet ? colorSheet : editProfile} />
-      <View style={styles.actions}>
-        {sheet && <ActionButton label={t('profile.color')} icon="color-palette-outline" onPress={colorSheet} />}
-        {sheet && <ActionButton label={t('profile.share')} icon="share-outline" onPress={exportSheet} />}
-        <ActionButton label={t('library:actions.edit')} icon="create-outline" onPress={editProfile} />
-        {sheet ? (
-          <ActionButton label={t('profile.redraw')} icon="sparkles-outline" onPress={openRedrawMenu} />
-        ) : (
-          <ActionButton
-            label={t('profile.photo')}
-            icon={isPro ? 'camera-outline' : 'lock-closed'}
-            onPress={drawFromPhoto}
-          />
-        )}
-      </View>
+      <CharacterProfile character={character} onPressPortrait={sheet ? colorSheet : editProfile}>
+        <View style={styles.actions}>
+          {sheet && <ActionButton label={t('profile.color')} icon="color-palette-outline" onPress={colorSheet} />}
+          {sheet && <ActionButton label={t('profile.share')} icon="share-outline" onPress={exportSheet} />}
+          <ActionButton label={t('library:actions.edit')} icon="create-outline" onPress={editProfile} />
+          {sheet ? (
+            <ActionButton label={t('profile.redraw')} icon="sparkles-outline" onPress={openRedrawMenu} />
+          ) : (
+            <ActionButton
+              label={t('profile.photo')}
+              icon={isPro ? 'camera-outline' : 'lock-closed'}
+              onPress={drawFromPhoto}
+            />
+          )}
+        </View>
+      </CharacterProfile>
       <PendingGenerations generations={generations} />
       <CharacterStories character={character} />
     </Screen>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ColoredSwitch } from '../../components/ColoredSwitch';
@@ -19,12 +19,13 @@ import { usePromptForm } from './usePromptForm';
 export function PromptScreen({ route }) {
   const { t } = useTranslation('prompt');
   const { control, prompt, options, setPrompt, appendTranscript, updateOptions, submitPrompt } = usePromptForm();
-  const isWide = useIsWideWindow();
+  const { width, height } = useWindowDimensions();
+  const isPortraitTablet = useIsWideWindow() && height > width;
 
   return (
     <Screen
       header={<ScreenHeader title={t('title')} />}
-      contentStyle={isWide && styles.wideContent}
+      contentStyle={isPortraitTablet && styles.tallContent}
       footer={
         <>
           <UsageLabel />
@@ -43,7 +44,7 @@ export function PromptScreen({ route }) {
           multiline
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          inputStyle={[styles.input, isWide && styles.wideInput]}
+          inputStyle={[styles.input, isPortraitTablet && styles.tallInput]}
           accessory={<VoiceButton startsRecording={route.params?.startsRecording} onTranscript={appendTranscript} />}
         />
         <IdeaChips prompt={prompt} onChange={setPrompt} />
@@ -58,6 +59,6 @@ export function PromptScreen({ route }) {
 const styles = StyleSheet.create({
   idea: { gap: 10 },
   input: { minHeight: 88, fontSize: 22 },
-  wideContent: { justifyContent: 'center', gap: 32 },
-  wideInput: { minHeight: 160, fontSize: 28 },
+  tallContent: { justifyContent: 'center', gap: 32 },
+  tallInput: { minHeight: 160, fontSize: 28 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, Illustration } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { MissingRecord } from '../../components/MissingRecord';
 import { PendingGenerations } from '../../components/PendingGenerations';
@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TintBackground } from '../../components/TintBackground';
 import { getRecordColors } from '../../constants/recordColors';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { selectGenerations } from '../../store/generationsSlice';
 import { selectStory, selectStoryPages } from '../../store/storiesSlice';
@@ -27,6 +28,7 @@ export function StoryEditorScreen({ navigation, route }) {
   const pages = useSelector((state) => selectStoryPages(state, storyId));
   const generations = useSelector(selectGenerations).filter(({ destination }) => destination?.storyId === storyId);
   const { openRecordMenu, renameRecord } = useRecordActions('story', navigation.goBack);
+  const isCompact = useIsCompactWindow();
   usePageAddedToast(pages.length);
   if (!story) return <MissingRecord namespace="stories" />;
 
@@ -67,7 +69,8 @@ export function StoryEditorScreen({ navigation, route }) {
       <PendingGenerations generations={generations} />
       {pages.length > 0 && <PageList storyId={storyId} pages={pages} />}
       <PageSources story={story} />
-      {pages.length === 0 && (
+      {pages.length === 0 && isCompact && <Illustration name="emptyStories" />}
+      {pages.length === 0 && !isCompact && (
         <EmptyState
           illustration="emptyStories"
           illustrationHeightRatio={0.19}

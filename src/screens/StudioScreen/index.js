@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useEditor } from '../../components/DrawingCanvas';
+import { MissingRecord } from '../../components/MissingRecord';
 import { theme } from '../../constants/theme';
 import { getArtworkDirectory } from '../../engine/storage/artworkFiles';
 import { selectArtwork } from '../../store/artworksSlice';
@@ -31,14 +32,9 @@ function ArtworkLoader({ artwork }) {
 }
 
 /** Colors the artwork `route.params.artworkId`. */
-export function StudioScreen({ route, navigation }) {
-  const { t } = useTranslation('studio');
+export function StudioScreen({ route }) {
   const artwork = useSelector((state) => selectArtwork(state, route.params.artworkId));
-
-  if (!artwork) {
-    const action = { label: t('errors.goBack'), onPress: navigation.goBack };
-    return <StudioError title={t('errors.missingTitle')} message={t('errors.missingMessage')} action={action} />;
-  }
+  if (!artwork) return <MissingRecord namespace="studio" />;
   return <ArtworkLoader key={artwork.id} artwork={artwork} />;
 }
 

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BUNDLED_TEMPLATES } from '../../../assets/templates';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { twoRegionPage } from '../../../test/engine/fixtures';
+import { grantPro } from '../../../test/grantPro';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreens } from '../../../test/renderScreens';
 import { selectArtworks } from '../../store/artworksSlice';
@@ -24,8 +25,9 @@ const CATALOG = [
 
 const getShownTitles = () => screen.queryAllByText(/^(Duck|Crab|Lion)$/).map((text) => text.props.children);
 
-async function renderGallery() {
+async function renderGallery({ isPro = false } = {}) {
   const runtime = await createTestRuntime();
+  if (isPro) grantPro(runtime);
   runtime.server.onGet('/templates').reply(200, CATALOG);
   runtime.server.onGet('/page').reply(200, twoRegionPage);
   const view = await renderScreens(runtime, { Templates: TemplatesScreen });
@@ -58,6 +60,17 @@ test('search matches keywords', async () => {
   await waitFor(() => expect(getShownTitles()).toEqual(['Duck']));
 });
 
+test('a search that only the difficulty filter empties offers to clear that filter', async () => {
+  await renderGallery();
+  await pressControl('Difficulty');
+  await pressControl('Easy');
+  fireEvent.changeText(screen.getByLabelText('Search templates'), 'lion');
+
+  await pressControl('Show any difficulty');
+
+  expect(getShownTitles()).toEqual(['Lion']);
+});
+
 test('a Pro template opens the Paywall for a free user', async () => {
   const { getCurrentRoute } = await renderGallery();
 
@@ -81,9 +94,40 @@ test('selected templates are exported in the order chosen', async () => {
   await pressControl('Select');
   await pressControl('Crab, Easy');
   await pressControl('Duck, Easy');
-  await pressControl('Make a book of 2 pages');
+  await pressControl('Make a book (2)');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Export', params: { templateIds: ['crab', 'duck'] } });
+});
+
+test('Select all appends the filtered templates to the selection', async () => {
+  const { getCurrentRoute } = await renderGallery({ isPro: true });
+  await pressControl('Select');
+  await pressControl('Crab, Easy');
+  await pressControl('Duck, Easy');
+  await pressControl('Animals');
+
+  await pressControl('Select all');
+  await pressControl('Make a book (3)');
+
+  expect(getCurrentRoute().params).toEqual({ templateIds: ['crab', 'duck', 'lion'] });
+});
+
+test('Select all skips Pro templates for a free user', async () => {
+  const { getCurrentRoute } = await renderGallery();
+  await pressControl('Select');
+
+  await pressControl('Select all');
+  await pressControl('Make a book (2)');
+
+  expect(getCurrentRoute().params).toEqual({ templateIds: ['duck', 'crab'] });
+});
+
+test('a free user is told that books need Pro before selecting', async () => {
+  await renderGallery();
+
+  await pressControl('Select');
+
+  expect(screen.getByText('Books need Pro. Single pages print free.')).toBeOnTheScreen();
 });
 
 test('the cached catalog is shown when the server fails at the next launch', async () => {

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ScreenFrame } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { theme } from '../../constants/theme';
 import { useAvailableTemplates } from '../../hooks/useAvailableTemplates';
 import { DifficultyButton } from './components/DifficultyButton';
+import { SelectionFooter } from './components/SelectionFooter';
 import { TemplateFilters } from './components/TemplateFilters';
 import { TemplateGrid } from './components/TemplateGrid';
 import { useTemplateExport } from './useTemplateExport';
@@ -29,16 +27,7 @@ export function TemplatesScreen() {
       </TabHeader>
       <TemplateFilters filters={filters} catalog={catalog} />
       <TemplateGrid filters={filters} isLoading={catalog.isLoading} templateExport={templateExport} />
-      {selectedIds && (
-        <Button
-          label={selectedIds.length === 0 ? t('selectionHint') : t('makeBook', { count: selectedIds.length })}
-          isDisabled={selectedIds.length === 0}
-          onPress={templateExport.exportSelection}
-          style={styles.exportButton}
-        />
-      )}
+      {selectedIds && <SelectionFooter matchingTemplates={filters.matchingTemplates} templateExport={templateExport} />}
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ exportButton: { marginHorizontal: theme.gutter, marginVertical: 8 } });

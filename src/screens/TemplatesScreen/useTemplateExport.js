@@ -18,13 +18,19 @@ export function useTemplateExport() {
 
   const checkAccess = async (template) => !template.isPro || requirePro('template');
 
+  function addTemplates(templates) {
+    const nextIds = [...selectedIds, ...templates.map((template) => template.id)];
+    if (nextIds.length > MAX_BOOK_PAGE_COUNT) {
+      showToast(t('bookIsFull', { maxPageCount: MAX_BOOK_PAGE_COUNT }), { isError: true });
+    }
+    setSelectedIds(nextIds.slice(0, MAX_BOOK_PAGE_COUNT));
+  }
+
   async function toggleTemplate(template) {
     if (selectedIds.includes(template.id)) {
       setSelectedIds(selectedIds.filter((id) => id !== template.id));
-    } else if (selectedIds.length === MAX_BOOK_PAGE_COUNT) {
-      showToast(t('bookIsFull', { maxPageCount: MAX_BOOK_PAGE_COUNT }), { isError: true });
     } else if (await checkAccess(template)) {
-      setSelectedIds([...selectedIds, template.id]);
+      addTemplates([template]);
     }
   }
 
@@ -34,6 +40,7 @@ export function useTemplateExport() {
 
   return {
     selectedIds,
+    addTemplates,
     toggleTemplate,
     printTemplate,
     toggleSelectionMode: () => setSelectedIds(selectedIds ? null : []),

@@ -14,14 +14,18 @@ export function useTemplateFilters(templates) {
 
   const getSearchText = (template) =>
     [template.title, t(`category.${template.category}`), ...template.keywords].join(' ');
-  const matchingTemplates = filterByQuery(templates, query, getSearchText)
-    .filter((template) => category === null || template.category === category)
-    .filter((template) => difficulty === 'any' || template.difficulty === difficulty);
+  const templatesOfAnyDifficulty = filterByQuery(templates, query, getSearchText).filter(
+    (template) => category === null || template.category === category,
+  );
+  const matchingTemplates = templatesOfAnyDifficulty.filter(
+    (template) => difficulty === 'any' || template.difficulty === difficulty,
+  );
 
   const setCategory = (nextCategory) => navigation.setParams({ category: nextCategory });
 
   return {
     matchingTemplates,
+    otherDifficultyCount: templatesOfAnyDifficulty.length - matchingTemplates.length,
     query,
     category,
     difficulty,

@@ -6,11 +6,23 @@ import { CharacterPortrait } from '../../../components/CharacterPortrait';
 import { PressableScale } from '../../../components/PressableScale';
 import { TraitChip } from '../../../components/TraitChip';
 import { theme } from '../../../constants/theme';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 
-/** A character's framed sheet, name, traits and description. */
-export function CharacterProfile({ character, onPressPortrait }) {
+const PORTRAIT_HEIGHT_RATIOS = { compact: 0.22, regular: 0.27, wide: 0.36 };
+
+function usePortraitSize() {
+  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
+  const isWide = useIsWideWindow();
+  if (isCompact) return height * PORTRAIT_HEIGHT_RATIOS.compact;
+  return height * (isWide ? PORTRAIT_HEIGHT_RATIOS.wide : PORTRAIT_HEIGHT_RATIOS.regular);
+}
+
+/** A character's framed sheet and name, then `children` as its actions, then its traits and description. */
+export function CharacterProfile({ character, onPressPortrait, children }) {
   const { t } = useTranslation('characters');
-  const size = useWindowDimensions().height * 0.27;
+  const size = usePortraitSize();
   const { name, traits, description } = character;
   return (
     <View style={styles.profile}>
@@ -22,6 +34,7 @@ export function CharacterProfile({ character, onPressPortrait }) {
       <AppText variant="title" align="center" style={styles.name}>
         {name}
       </AppText>
+      {children}
       {traits.length > 0 && (
         <View style={styles.traits}>
           {traits.map((trait) => (

@@ -48,7 +48,16 @@ export function ExportFooter({ format, job, action }) {
 
   if (action.progress !== null) return <ExportProgress job={job} action={action} />;
   if (proFeature && !isPro) {
-    return <Button icon="lock-closed" label={t('actions.unlock')} onPress={() => requirePro(proFeature)} />;
+    return (
+      <>
+        {format === 'pdfBook' && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('book.proHint')}
+          </AppText>
+        )}
+        <Button icon="lock-closed" label={t('actions.unlock')} onPress={() => requirePro(proFeature)} />
+      </>
+    );
   }
   if (!isPdfOutput(job.output)) return <Button icon="share-outline" label={label} onPress={action.shareExport} />;
   return (

@@ -48,6 +48,9 @@ export function VariantPicker({ generation }) {
   const aspectRatio = ASPECT_RATIOS[request.pageLayout] ?? 1;
   const isCompact = useIsCompactWindow();
   const isFromPhoto = request.kind === 'photo';
+  const { width, height } = useWindowDimensions();
+  // Two rows of variants are taller than a landscape window.
+  const hasFullWidthRow = width > height && !isFromPhoto;
   const saveAction = getSaveAction(generation.destination);
 
   if (state.errorCode) {
@@ -103,7 +106,7 @@ export function VariantPicker({ generation }) {
     <Screen
       header={<ScreenHeader isModal onBack={closeGeneration} accessory={headerActions} />}
       footer={footer}
-      contentStyle={[styles.content, isCompact && styles.compactContent]}
+      contentStyle={[styles.content, isCompact && styles.compactContent, hasFullWidthRow && styles.fullWidthContent]}
     >
       <GenerationHeading title={t('variants.title')} prompt={request.prompt} />
       {isFromPhoto && (
@@ -116,7 +119,7 @@ export function VariantPicker({ generation }) {
       <VariantGrid
         variants={variants}
         aspectRatio={aspectRatio}
-        columnCount={isFromPhoto ? 4 : 2}
+        columnCount={isFromPhoto || hasFullWidthRow ? 4 : 2}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
         onInspect={inspectVariant}
@@ -138,6 +141,7 @@ export function VariantPicker({ generation }) {
 const styles = StyleSheet.create({
   content: { paddingTop: 0, justifyContent: 'center', gap: 20 },
   compactContent: { gap: 12, paddingBottom: 4 },
+  fullWidthContent: { maxWidth: '100%' },
   comparison: { width: '100%', alignSelf: 'center' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   footerActions: { flexWrap: 'wrap', justifyContent: 'center', paddingBottom: 4 },

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { TabFooter } from '../../../components/TabFooter';
 import { theme } from '../../../constants/theme';
 
 function SelectionBar({ recordType, selection: { selectedIds, selectedRecords }, onDelete }) {
@@ -18,7 +19,7 @@ function SelectionBar({ recordType, selection: { selectedIds, selectedRecords },
     onPress: () => onDelete(selectedRecords),
   };
   return (
-    <View style={styles.bar}>
+    <TabFooter>
       <AppText variant="label" aria-live="polite" style={styles.count}>
         {count === 0 ? t('selection.hint') : t('selection.count', { count })}
       </AppText>
@@ -35,7 +36,7 @@ function SelectionBar({ recordType, selection: { selectedIds, selectedRecords },
       ) : (
         <Button {...deleteProps} variant="danger" />
       )}
-    </View>
+    </TabFooter>
   );
 }
 
@@ -45,23 +46,13 @@ export function LibraryFooter({ library: { tab, recordType, records, selection }
   if (selection.selectedIds) return <SelectionBar recordType={recordType} selection={selection} onDelete={onDelete} />;
   if (recordType === 'artwork' || records.length === 0) return null;
   return (
-    <View style={styles.bar}>
+    <TabFooter>
       <Button label={t(`empty.${tab}.action`)} icon="add" onPress={onCreate} style={styles.createButton} />
-    </View>
+    </TabFooter>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    width: '100%',
-    maxWidth: theme.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: theme.gutter,
-    paddingVertical: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-  },
   count: { flex: 1, minWidth: 60 },
   deleteButton: { width: theme.buttonHeight, height: theme.buttonHeight },
   exportButton: { flexShrink: 1, paddingHorizontal: 18 },

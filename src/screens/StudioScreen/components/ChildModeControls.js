@@ -27,7 +27,13 @@ export function ChildModeTopBar() {
     if (await showParentalGate()) dispatch(setChildMode(false));
   });
   usePreventRemove(true, leaveChildMode);
-  return <TopBar leading={<IconButton icon="lock-closed" label={t('childMode.leave')} onPress={leaveChildMode} />} />;
+  return (
+    <TopBar
+      leading={
+        <IconButton icon="lock-closed" variant="floating" label={t('childMode.leave')} onPress={leaveChildMode} />
+      }
+    />
+  );
 }
 
 function LargeButton({ icon, tint, size, isDisabled, ...pressableProps }) {

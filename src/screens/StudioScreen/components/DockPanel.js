@@ -40,7 +40,11 @@ export function DockPanel({ onResize, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: theme.colors.card, boxShadow: '0 0 18px rgba(34, 31, 51, 0.1)' },
+  // The outline separates the panel from a zoomed page, which is white too.
+  panel: {
+    backgroundColor: theme.colors.card,
+    boxShadow: `0 0 0 1px ${theme.colors.borderStrong}, 0 0 18px rgba(34, 31, 51, 0.14)`,
+  },
   bottomPanel: {
     position: 'absolute',
     bottom: 0,

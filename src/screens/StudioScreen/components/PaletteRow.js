@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors.card,
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 18, rowGap: 4 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 4 },
   row: { flexGrow: 0, marginHorizontal: -DOCK_PADDING },
   rowContent: { paddingHorizontal: DOCK_PADDING - 5 },
 });

@@ -24,7 +24,7 @@ export function ResultDock({ title, onExport, onResume }) {
         <Button label={t('finished.resume')} variant="secondary" onPress={onResume} style={styles.rowButton} />
         <Button label={t('finished.openLibrary')} variant="secondary" onPress={openLibrary} style={styles.rowButton} />
       </View>
-      <Button label={t('finished.export')} icon="share-outline" onPress={onExport} />
+      <Button label={t('export')} icon="share-outline" onPress={onExport} />
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function TopBar({ leading, children }) {
 export function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon="chevron-back" label={t('back')} onPress={navigation.goBack} />;
+  return <IconButton icon="chevron-back" variant="floating" label={t('back')} onPress={navigation.goBack} />;
 }
 
 /** The top bar while coloring. */
@@ -35,24 +35,26 @@ export function EditingTopBar({ studio, onOpenOptions, onExport }) {
   const leading = (
     <>
       <BackButton />
-      <IconButton icon="ellipsis-horizontal" label={t('options.title')} onPress={onOpenOptions} />
+      <IconButton icon="ellipsis-horizontal" variant="floating" label={t('options.title')} onPress={onOpenOptions} />
     </>
   );
   return (
     <TopBar leading={leading}>
       <IconButton
         icon="arrow-undo"
+        variant="floating"
         label={t('undo')}
         isDisabled={!studio.status.canUndo}
         onPress={studio.undoOperation}
       />
       <IconButton
         icon="arrow-redo"
+        variant="floating"
         label={t('redo')}
         isDisabled={!studio.status.canRedo}
         onPress={studio.redoOperation}
       />
-      <IconButton icon="share-outline" label={t('export')} onPress={onExport} />
+      <IconButton icon="share-outline" variant="floating" label={t('export')} onPress={onExport} />
       {isNarrow ? (
         <IconButton icon="checkmark" variant="primary" label={t('common:done')} onPress={studio.finishArtwork} />
       ) : (

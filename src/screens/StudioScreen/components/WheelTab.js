@@ -18,7 +18,7 @@ import { HexCodeField } from './HexCodeField';
 import { PaletteBar } from './PaletteBar';
 
 const MAX_PALETTE_NAME_LENGTH = 24;
-const WHEEL_SIZE_RANGE = { min: 150, max: 260 };
+const WHEEL_SIZE_RANGE = { min: 140, max: 260 };
 /** The window height that the sheet's other rows and the space above it need. */
 const RESERVED_HEIGHT = 470;
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { SelectionMark } from '../../../components/SelectionMark';
+import { SelectionNumber } from '../../../components/SelectionNumber';
 import { SelectionRing } from '../../../components/SelectionRing';
 import { TemplateTile } from '../../../components/TemplateTile';
 import { theme } from '../../../constants/theme';
@@ -24,10 +24,11 @@ function DifficultyLabel({ difficulty }) {
   );
 }
 
-/** A gallery card. `isSelected` is undefined outside selection mode, where the card has a print button. */
-export function TemplateCard({ template, width, isSelected, onPress, onPrint }) {
+/** A gallery card. `selectedIds` is null outside selection mode, where the card has a print button. */
+export function TemplateCard({ template, width, selectedIds, onPress, onPrint }) {
   const { t } = useTranslation('templates');
-  const isSelectable = isSelected !== undefined;
+  const isSelectable = selectedIds !== null;
+  const isSelected = selectedIds?.includes(template.id);
   return (
     <View style={{ width }}>
       <TemplateTile
@@ -43,7 +44,7 @@ export function TemplateCard({ template, width, isSelected, onPress, onPrint }) 
           </AppText>
           <DifficultyLabel difficulty={template.difficulty} />
         </View>
-        {isSelectable && <SelectionMark isSelected={isSelected} style={styles.mark} />}
+        {isSelectable && <SelectionNumber selectionIndex={selectedIds.indexOf(template.id)} />}
       </TemplateTile>
       {isSelected && <SelectionRing />}
       {!isSelectable && (
@@ -72,6 +73,5 @@ const styles = StyleSheet.create({
   difficultyName: { flexShrink: 1, marginLeft: 3 },
   dot: { width: 7, height: 7, borderRadius: 4, backgroundColor: theme.colors.border },
   filledDot: { backgroundColor: theme.colors.progress },
-  mark: { position: 'absolute', top: 8, left: 8 },
   printButton: { position: 'absolute', right: 0, bottom: -2 },
 });

@@ -14,7 +14,7 @@ import { TemplateCard } from './TemplateCard';
 const SKELETON_ITEMS = Array.from({ length: 4 }, (_, index) => ({ id: `skeleton-${index}`, isSkeleton: true }));
 const CARD_FOOTER_HEIGHT = 57;
 
-function NoMatchingTemplates({ query }) {
+function NoMatchingTemplates({ filters: { query, difficulty, otherDifficultyCount, setDifficulty } }) {
   const { t } = useTranslation('templates');
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -26,23 +26,32 @@ function NoMatchingTemplates({ query }) {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" contentContainerStyle={styles.empty}>
-      <EmptyState
-        illustration="emptySearch"
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{ label: t('empty.action'), icon: 'sparkles', onPress: openPrompt }}
-      />
+      {otherDifficultyCount > 0 ? (
+        <EmptyState
+          illustration="emptySearch"
+          title={t('otherDifficulties.title', { difficulty: t(`difficulty.${difficulty}`) })}
+          message={t('otherDifficulties.message', { count: otherDifficultyCount })}
+          action={{ label: t('otherDifficulties.action'), onPress: () => setDifficulty('any') }}
+        />
+      ) : (
+        <EmptyState
+          illustration="emptySearch"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), icon: 'sparkles', onPress: openPrompt }}
+        />
+      )}
     </ScrollView>
   );
 }
 
 /** The matching templates, followed by skeletons while the catalog loads. */
 export function TemplateGrid({ filters, isLoading, templateExport }) {
-  const { matchingTemplates, query, category, difficulty } = filters;
+  const { matchingTemplates, category, difficulty } = filters;
   const { selectedIds, toggleTemplate, printTemplate } = templateExport;
   const openTemplate = useOpenTemplate();
   const items = isLoading ? [...matchingTemplates, ...SKELETON_ITEMS] : matchingTemplates;
-  if (items.length === 0) return <NoMatchingTemplates query={query} />;
+  if (items.length === 0) return <NoMatchingTemplates filters={filters} />;
 
   const renderCard = (item, width) =>
     item.isSkeleton ? (
@@ -51,7 +60,7 @@ export function TemplateGrid({ filters, isLoading, templateExport }) {
       <TemplateCard
         template={item}
         width={width}
-        isSelected={selectedIds?.includes(item.id)}
+        selectedIds={selectedIds}
         onPress={selectedIds ? toggleTemplate : openTemplate}
         onPrint={printTemplate}
       />
