@@ -31,6 +31,8 @@ test('home and gallery', async ({ page }) => {
   await setOffline(page, false);
   await getControl(page, 'Search templates', 'searchbox').fill('a llama on skis');
   await captureScreen(page, 'templates-no-match');
+  await getControl(page, 'Search templates', 'searchbox').fill('dragon');
+  await captureScreen(page, 'templates-other-difficulty');
 });
 
 test('gallery while loading and after an error', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { getControl, openTab, tapControl } from '../support/app';
+import { getControl, getVisibleText, openTab, tapControl } from '../support/app';
 import { purchasePro } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
 import { waitForVariants } from '../support/generation';
@@ -91,6 +91,14 @@ test('full Library', async ({ page }) => {
   await tapControl(page, 'Delete');
   await getControl(page, 'Search by title', 'searchbox').fill('juniper');
   await captureScreen(page, 'library-no-match');
+});
+
+test('Home with recent artworks', async ({ page }) => {
+  await openLibrary(page, createLibrary());
+  // Home first rendered before the thumbnails were stored.
+  await page.reload();
+  await expect(getVisibleText(page, 'Keep coloring')).toBeVisible();
+  await captureScreen(page, 'home-recent-artworks');
 });
 
 test('character builder', async ({ page }) => {

@@ -57,6 +57,9 @@ test('Paywall while purchasing', async ({ page }) => {
   await suspendBillingCall(page, 'purchase');
   await tapControl(page, 'Photo, Pro');
   await tapControl(page, 'Subscribe');
+  await captureScreen(page, 'parental-gate');
+  for (const digit of '11') await tapControl(page, digit);
+  await captureScreen(page, 'parental-gate-wrong-answer');
   await passParentalGate(page);
   await captureScreen(page, 'paywall-purchasing');
 });
