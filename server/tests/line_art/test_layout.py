@@ -22,3 +22,9 @@ def test_frame_does_not_become_a_black_bar():
     image = pad_to_size(draw_image('<rect width="1024" height="1024"/>'), 1448, 1024)
 
     assert (image[:, :212] == 255).all()
+
+
+def test_padding_does_not_repeat_a_line_along_the_edge_into_a_bar():
+    image = pad_to_size(draw_image('<path d="M0 400V600"/>'), 1448, 1024)
+
+    assert image[500, 100].tolist() == [255, 255, 255]

@@ -8,8 +8,9 @@ from tintling.line_art.errors import UnusablePageError
 from tintling.line_art.page import PAGE_SHORT_EDGE_PX
 
 MAX_ASPECT_RATIO = 4
-MAX_FRAME_LEVEL = 80
-MAX_DARK_MARGIN_FRACTION = 0.5
+MAX_INK_LEVEL = 128
+MIN_BAR_WIDTH_PX = 19
+BAR_OUTLINE_WIDTH_PX = 5
 
 
 def compute_page_size(width: int, height: int) -> tuple[int, int]:
@@ -44,12 +45,16 @@ def pad_to_size(image: RgbImage, width: int, height: int) -> RgbImage:
     fitted_image = resize_image(image, fitted_width, fitted_height)
     padded_image = np.pad(fitted_image, ((top, bottom), (left, right), (0, 0)), mode="edge")
     for window in np.s_[:top], np.s_[height - bottom :], np.s_[:, :left], np.s_[:, width - right :]:
-        margin = padded_image[window]
-        is_dark = margin.max(axis=2) < MAX_FRAME_LEVEL
-        # A frame along the edge would repeat into a black bar.
-        if np.count_nonzero(is_dark) > MAX_DARK_MARGIN_FRACTION * is_dark.size:
-            margin.fill(255)
+        if padded_image[window].size:
+            clear_bar_interiors(padded_image[window])
     return padded_image
+
+
+def clear_bar_interiors(margin: RgbImage) -> None:
+    """Reduce to its outline each black bar in `margin`, which a line that runs along the image's edge repeats into."""
+    ink_mask = (margin.max(axis=2) < MAX_INK_LEVEL).astype(np.uint8)
+    bar_mask = cv2.morphologyEx(ink_mask, cv2.MORPH_OPEN, np.ones((MIN_BAR_WIDTH_PX, MIN_BAR_WIDTH_PX), np.uint8))
+    margin[cv2.erode(bar_mask, np.ones((3, 3), np.uint8), iterations=BAR_OUTLINE_WIDTH_PX) > 0] = 255
 
 
 def compute_enlargement(image: RgbImage) -> float:
