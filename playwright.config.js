@@ -11,7 +11,7 @@ const apiServer = {
 };
 
 const previewServer = {
-  command: `npm run build:preview && expo serve dev --port ${new URL(PREVIEW_URL).port}`,
+  command: `npm run build:preview && expo serve dev/dist --port ${new URL(PREVIEW_URL).port}`,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   url: PREVIEW_URL,
   timeout: 600_000,

@@ -17,6 +17,8 @@ jest.mock('axios', () => {
 let Root;
 
 beforeAll(() => {
+  // The query cache's long timers would keep Jest from exiting.
+  jest.useFakeTimers({ advanceTimers: true });
   process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
   jest.requireActual('../index');
   [Root] = registerRootComponent.mock.lastCall;

@@ -50,8 +50,9 @@ export async function captureScreen(page, name) {
   if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
   const screenshots = [];
   for (const { width, height, insets } of DEVICES) {
-    await page.setViewportSize({ width, height });
     await sessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.evaluate(waitForFrames, LAYOUT_FRAME_COUNT);
+    await page.setViewportSize({ width, height });
     await page.evaluate(waitForFrames, LAYOUT_FRAME_COUNT);
     screenshots.push({ width, image: await page.screenshot({ path: `screenshots/${width}x${height}/${name}.png` }) });
   }

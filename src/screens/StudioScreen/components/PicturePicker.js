@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { getDownloadErrorCode } from '../../../api/ApiError';
-import { useTemplates } from '../../../api/useTemplates';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { PressableScale } from '../../../components/PressableScale';
 import { TemplateImage } from '../../../components/TemplateImage';
 import { theme } from '../../../constants/theme';
+import { useAvailableTemplates } from '../../../hooks/useAvailableTemplates';
 import { useDialog } from '../../../hooks/useDialog';
 import { useErrorDialog } from '../../../hooks/useErrorDialog';
 import { useExclusiveCallback } from '../../../hooks/useExclusiveCallback';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { createTemplateArtwork } from '../../../store/templateThunks';
 
@@ -23,9 +22,8 @@ const DIFFICULTY_RANKS = { easy: 0, medium: 1, detailed: 2 };
 function PicturePicker({ onResolve }) {
   const { t } = useTranslation('studio');
   const isPro = useIsPro();
-  const isOnline = useIsOnline();
-  const templates = useTemplates()
-    .templates.filter((template) => (isPro || !template.isPro) && (isOnline || template.loadPage))
+  const templates = useAvailableTemplates()
+    .templates.filter((template) => isPro || !template.isPro)
     .sort((first, second) => DIFFICULTY_RANKS[first.difficulty] - DIFFICULTY_RANKS[second.difficulty]);
 
   return (
