@@ -14,15 +14,13 @@ jest.mock('axios', () => {
   return { ...axios, create: (config) => axios.create({ ...config, adapter: () => new Promise(() => {}) }) };
 });
 
-let Root;
+// The query cache's long timers would keep Jest from exiting.
+jest.useFakeTimers({ advanceTimers: true });
+afterAll(() => jest.useRealTimers());
 
-beforeAll(() => {
-  // The query cache's long timers would keep Jest from exiting.
-  jest.useFakeTimers({ advanceTimers: true });
-  process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
-  jest.requireActual('../index');
-  [Root] = registerRootComponent.mock.lastCall;
-});
+process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
+jest.requireActual('../index');
+const [Root] = registerRootComponent.mock.lastCall;
 
 test('index.js renders the onboarding with the device adapters', async () => {
   render(<Root />);
