@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../constants/theme';
-import { AppText } from './AppText';
+import { OptionLabel } from './OptionLabel';
 import { PressableScale } from './PressableScale';
 import { SelectionMark } from './SelectionMark';
 import { SelectionRing } from './SelectionRing';
@@ -17,9 +17,7 @@ export function OptionTile({ name, isSelected, children, ...pressableProps }) {
         {isSelected && <SelectionRing />}
         {isSelected && <SelectionMark isSelected style={styles.mark} />}
       </View>
-      <AppText variant="captionBold" color={isSelected ? 'text' : 'textSecondary'} align="center" numberOfLines={1}>
-        {name}
-      </AppText>
+      <OptionLabel isSelected={isSelected}>{name}</OptionLabel>
     </PressableScale>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SAMPLE_ART } from '../constants/illustrations';
 import { theme } from '../constants/theme';
-import { AppText } from './AppText';
+import { OptionLabel } from './OptionLabel';
 import { PressableScale } from './PressableScale';
 import { SectionHeader } from './SectionHeader';
 import { SelectionRing } from './SelectionRing';
@@ -38,15 +38,9 @@ export function StylePicker({ value, onChange }) {
                 <Image source={isSelected ? sample.colored : sample.lineArt} alt="" style={styles.image} />
                 {isSelected && <SelectionRing />}
               </View>
-              <AppText
-                variant="captionBold"
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <OptionLabel isSelected={isSelected} adjustsFontSizeToFit>
                 {t(`style.${style}`)}
-              </AppText>
+              </OptionLabel>
             </PressableScale>
           );
         })}

@@ -36,3 +36,9 @@ export function expandBounds([x, y, width, height], margin) {
 export function getDistance(first, second) {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
+
+/** Limits `value` to the range from `minimum` to `maximum`. */
+export function clampNumber(value, minimum, maximum) {
+  'worklet';
+  return Math.min(maximum, Math.max(minimum, value));
+}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, withSpring } from 'react-native-reanimated';
 
-import { AppText } from '../AppText';
+import { OptionLabel } from '../OptionLabel';
 import { PressableScale } from '../PressableScale';
 import { theme } from '../../constants/theme';
 import { TOOL_DRAWING_SIZE, TOOL_DRAWINGS } from './toolDrawings';
@@ -78,15 +78,9 @@ export function ToolPicker({
           >
             <View style={[styles.underline, { marginTop: height }, isSelected && styles.selectedUnderline]} />
             {hasLabels && (
-              <AppText
-                variant="captionBold"
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <OptionLabel isSelected={isSelected} adjustsFontSizeToFit>
                 {t(`tools.${name}`)}
-              </AppText>
+              </OptionLabel>
             )}
           </PressableScale>
         );

@@ -1,3 +1,5 @@
+import { clampNumber } from '../geometry';
+
 export const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = 8;
 
@@ -7,11 +9,6 @@ export const MAX_ZOOM = 8;
  * @typedef {{x: number, y: number, zoom: number}} Camera The page point shown at that center, and the zoom.
  * @typedef {{x: number, y: number, scale: number}} ViewTransform The view position of the page's origin, and the scale.
  */
-
-function clampNumber(value, minimum, maximum) {
-  'worklet';
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** @returns {Fit} */
 export function calculateFit(page, viewSize, { top, right, bottom, left }) {

@@ -1,3 +1,5 @@
+import { clampNumber } from '../geometry';
+
 /**
  * A fixed, upright frame over a photo that moves behind it.
  * @typedef {object} Crop
@@ -12,16 +14,8 @@
 
 export const MAX_ZOOM = 6;
 
-/** The aspect ratio of each `pageLayout` that a photo can have. `portrait` and `landscape` are A4. */
-export const CROP_ASPECT_RATIOS = { square: 1, portrait: Math.SQRT1_2, landscape: Math.SQRT2 };
-
 /** Rotation blends the photo's edge with the void around it, so a tilted crop stays this far inside. */
 const TILTED_MARGIN_PX = 2;
-
-function clampValue(value, min, max) {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
 
 function rotateVector({ x, y }, degrees) {
   'worklet';
@@ -53,15 +47,15 @@ export function getCropSize(photo, { aspectRatio, rotationDegrees, zoom }) {
 /** Returns the nearest `Crop` whose frame lies inside the photo. */
 export function clampCrop(photo, crop) {
   'worklet';
-  const zoom = clampValue(crop.zoom, 1, MAX_ZOOM);
+  const zoom = clampNumber(crop.zoom, 1, MAX_ZOOM);
   const bounds = getRotatedBoundsSize(getCropSize(photo, { ...crop, zoom }), crop.rotationDegrees);
   const maxX = Math.max(0, (photo.width - bounds.width) / 2);
   const maxY = Math.max(0, (photo.height - bounds.height) / 2);
   return {
     ...crop,
     zoom,
-    centerX: clampValue(crop.centerX, -maxX, maxX),
-    centerY: clampValue(crop.centerY, -maxY, maxY),
+    centerX: clampNumber(crop.centerX, -maxX, maxX),
+    centerY: clampNumber(crop.centerY, -maxY, maxY),
   };
 }
 
@@ -76,7 +70,7 @@ export function panCrop(photo, crop, offset) {
 /** Multiplies the zoom by `factor` around `focus`, which is `{x, y}` in frame widths from the frame's center. */
 export function zoomCrop(photo, crop, factor, focus) {
   'worklet';
-  const zoom = clampValue(crop.zoom * factor, 1, MAX_ZOOM);
+  const zoom = clampNumber(crop.zoom * factor, 1, MAX_ZOOM);
   const shift = 1 - zoom / crop.zoom;
   return panCrop(photo, { ...crop, zoom }, { x: focus.x * shift, y: focus.y * shift });
 }
@@ -89,7 +83,7 @@ export function getCropRegion(photo, crop) {
   const toPixels = (length) => Math.max(1, Math.round(length));
   const width = toPixels(boundsSize.width);
   const height = toPixels(boundsSize.height);
-  const getOrigin = (center, slack) => clampValue(Math.round(center + slack / 2), 0, slack);
+  const getOrigin = (center, slack) => clampNumber(Math.round(center + slack / 2), 0, slack);
   const margin = rotationDegrees % 90 === 0 ? 0 : TILTED_MARGIN_PX;
 
   return {

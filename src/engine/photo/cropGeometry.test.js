@@ -1,4 +1,5 @@
-import { clampCrop, CROP_ASPECT_RATIOS, getCropRegion, getCropSize, MAX_ZOOM, panCrop, zoomCrop } from './cropGeometry';
+import { PAGE_ASPECT_RATIOS } from '../../constants/pages';
+import { clampCrop, getCropRegion, getCropSize, MAX_ZOOM, panCrop, zoomCrop } from './cropGeometry';
 
 const PHOTO = { width: 1600, height: 1200 };
 const FRAME_CENTER = { x: 0, y: 0 };
@@ -13,11 +14,11 @@ test.each([
   ['portrait', { width: 849, height: 1200 }],
   ['landscape', { width: 1600, height: 1131 }],
 ])('the %s crop has the A4 ratio', (pageLayout, expectedSize) => {
-  expect(getCropRegion(PHOTO, createCrop({ aspectRatio: CROP_ASPECT_RATIOS[pageLayout] })).size).toEqual(expectedSize);
+  expect(getCropRegion(PHOTO, createCrop({ aspectRatio: PAGE_ASPECT_RATIOS[pageLayout] })).size).toEqual(expectedSize);
 });
 
 test('a quarter turn cuts a tall page from a wide part of the photo', () => {
-  const region = getCropRegion(PHOTO, createCrop({ aspectRatio: CROP_ASPECT_RATIOS.portrait, rotationDegrees: 90 }));
+  const region = getCropRegion(PHOTO, createCrop({ aspectRatio: PAGE_ASPECT_RATIOS.portrait, rotationDegrees: 90 }));
 
   expect(region).toMatchObject({ bounds: { width: 1600, height: 1131 }, size: { width: 1131, height: 1600 } });
 });

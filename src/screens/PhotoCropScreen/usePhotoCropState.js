@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 
-import { CROP_ASPECT_RATIOS } from '../../engine/photo/cropGeometry';
+import { PAGE_ASPECT_RATIOS } from '../../constants/pages';
 import { useExclusiveCallback } from '../../hooks/useExclusiveCallback';
 import { usePhotoErrorDialog } from '../../hooks/usePhotoErrorDialog';
 import { cropDraftPhoto } from '../../store/photoDraftThunks';
@@ -12,8 +12,8 @@ const INITIAL_VIEWPORT = { zoom: 1, centerX: 0, centerY: 0 };
 
 /** Returns the `pageLayout` that cuts the least off `photo`. */
 function findClosestLayout({ width, height }) {
-  const getMismatch = (pageLayout) => Math.abs(Math.log(width / height / CROP_ASPECT_RATIOS[pageLayout]));
-  return Object.keys(CROP_ASPECT_RATIOS).sort((first, second) => getMismatch(first) - getMismatch(second))[0];
+  const getMismatch = (pageLayout) => Math.abs(Math.log(width / height / PAGE_ASPECT_RATIOS[pageLayout]));
+  return Object.keys(PAGE_ASPECT_RATIOS).sort((first, second) => getMismatch(first) - getMismatch(second))[0];
 }
 
 /** Returns the state and actions of the crop screen. Gestures change `viewport`, a shared value, without a render. */
@@ -28,7 +28,7 @@ export function usePhotoCropState(photo) {
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
   const [tiltDegrees, setTiltDegrees] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
-  const aspectRatio = CROP_ASPECT_RATIOS[pageLayout];
+  const aspectRatio = PAGE_ASPECT_RATIOS[pageLayout];
   const rotationDegrees = quarterTurnCount * 90 + tiltDegrees;
 
   function resetCrop() {

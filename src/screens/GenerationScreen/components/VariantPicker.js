@@ -11,6 +11,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton } from '../../../components/Skeleton';
+import { PAGE_ASPECT_RATIOS } from '../../../constants/pages';
 import { useDialog } from '../../../hooks/useDialog';
 import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { useGenerationNavigation } from '../useGenerationNavigation';
@@ -20,8 +21,6 @@ import { GenerationHeading } from './GenerationHeading';
 import { ReportChip } from './ReportChip';
 import { VariantDialog } from './VariantDialog';
 import { VariantGrid } from './VariantGrid';
-
-const ASPECT_RATIOS = { portrait: Math.SQRT1_2, landscape: Math.SQRT2 };
 
 function getSaveAction(destination) {
   if (destination?.storyId) return { labelKey: 'variants.addToStory', icon: 'book' };
@@ -45,7 +44,7 @@ export function VariantPicker({ generation }) {
   const state = useVariants(generation, openResult);
   const { variants, selectedIndex, selectedVariant, setSelectedIndex, isSaving } = state;
   const { request, title } = generation;
-  const aspectRatio = ASPECT_RATIOS[request.pageLayout] ?? 1;
+  const aspectRatio = PAGE_ASPECT_RATIOS[request.pageLayout] ?? 1;
   const isCompact = useIsCompactWindow();
   const isFromPhoto = request.kind === 'photo';
   const { width, height } = useWindowDimensions();

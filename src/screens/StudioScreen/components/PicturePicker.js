@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { PressableScale } from '../../../components/PressableScale';
 import { TemplateImage } from '../../../components/TemplateImage';
+import { DIFFICULTIES } from '../../../constants/pages';
 import { theme } from '../../../constants/theme';
 import { useAvailableTemplates } from '../../../hooks/useAvailableTemplates';
 import { useDialog } from '../../../hooks/useDialog';
@@ -16,15 +17,13 @@ import { useExclusiveCallback } from '../../../hooks/useExclusiveCallback';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { createTemplateArtwork } from '../../../store/templateThunks';
 
-const DIFFICULTY_RANKS = { easy: 0, medium: 1, detailed: 2 };
-
 /** Shows, easiest first, only the templates that will open, so that a child never meets the Paywall. */
 function PicturePicker({ onResolve }) {
   const { t } = useTranslation('studio');
   const isPro = useIsPro();
   const templates = useAvailableTemplates()
     .templates.filter((template) => isPro || !template.isPro)
-    .sort((first, second) => DIFFICULTY_RANKS[first.difficulty] - DIFFICULTY_RANKS[second.difficulty]);
+    .sort((first, second) => DIFFICULTIES.indexOf(first.difficulty) - DIFFICULTIES.indexOf(second.difficulty));
 
   return (
     <>

@@ -5,9 +5,6 @@ import { IconButton } from '../../../components/IconButton';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { useDialog } from '../../../hooks/useDialog';
 
-/** Template difficulties in ascending order. */
-export const DIFFICULTIES = ['easy', 'medium', 'detailed'];
-
 const OPTION_ICONS = {
   any: { icon: 'apps-outline', tint: 'blue' },
   easy: { icon: 'happy-outline', tint: 'green' },

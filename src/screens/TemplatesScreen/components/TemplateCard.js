@@ -6,8 +6,8 @@ import { IconButton } from '../../../components/IconButton';
 import { SelectionNumber } from '../../../components/SelectionNumber';
 import { SelectionRing } from '../../../components/SelectionRing';
 import { TemplateTile } from '../../../components/TemplateTile';
+import { DIFFICULTIES } from '../../../constants/pages';
 import { theme } from '../../../constants/theme';
-import { DIFFICULTIES } from './DifficultyButton';
 
 function DifficultyLabel({ difficulty }) {
   const { t } = useTranslation('templates');
